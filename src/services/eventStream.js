@@ -1,6 +1,7 @@
 import {AppState} from 'react-native';
 import EventSource from 'react-native-sse';
-import {apiClient, getAccessToken, refreshAccessToken} from './apiClient';
+import {apiClient, refreshTokens} from './apiClient';
+import {getTokens} from './tokenStore';
 
 export const POLL_INTERVAL_MS = 15000;
 // The server sends a heartbeat every 15 s, so this tolerates one late heartbeat.
@@ -18,6 +19,7 @@ const INITIAL_RETRY_DELAY_MS = 1000;
  * @returns {() => void} Closes the stream.
  */
 export function openEventStream({path, listeners, onPoll}) {
+  let currentAttempt = null;
   let source = null;
   let heartbeatTimer = null;
   let retryTimer = null;
@@ -27,9 +29,16 @@ export function openEventStream({path, listeners, onPoll}) {
 
   function connect() {
     disconnect();
-    const accessToken = getAccessToken();
+    const attempt = getTokens().then(
+      tokens => attempt === currentAttempt && createSource(tokens),
+      () => attempt === currentAttempt && handleFailure(),
+    );
+    currentAttempt = attempt;
+  }
+
+  function createSource(tokens) {
     source = new EventSource(apiClient.getUri({url: path}), {
-      headers: accessToken ? {Authorization: `Bearer ${accessToken}`} : {},
+      headers: tokens ? {Authorization: `Bearer ${tokens.accessToken}`} : {},
       // The library's own reconnection would reuse an expired token.
       pollingInterval: 0,
       timeoutBeforeConnection: 0,
@@ -53,6 +62,7 @@ export function openEventStream({path, listeners, onPoll}) {
     source?.removeAllEventListeners();
     source?.close();
     source = null;
+    currentAttempt = null;
   }
 
   function stopPolling() {
@@ -80,7 +90,7 @@ export function openEventStream({path, listeners, onPoll}) {
     pollTimer ??= setInterval(onPoll, POLL_INTERVAL_MS);
     if (error?.xhrStatus === 401) {
       // A failed refresh needs no handling here: the next attempt repeats it.
-      refreshAccessToken().catch(() => {});
+      refreshTokens().catch(() => {});
     }
     const retryDelay = INITIAL_RETRY_DELAY_MS * 2 ** failureCount;
     retryTimer = setTimeout(connect, Math.min(retryDelay, POLL_INTERVAL_MS));
@@ -96,7 +106,7 @@ export function openEventStream({path, listeners, onPoll}) {
   const appStateSubscription = AppState.addEventListener('change', state => {
     if (state === 'background') {
       suspend();
-    } else if (state === 'active' && !source) {
+    } else if (state === 'active' && !currentAttempt) {
       connect();
     }
   });

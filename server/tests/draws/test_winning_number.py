@@ -46,7 +46,7 @@ def test_winning_number_matches_vector(vector):
     ids=["no voided entries", "voided entries"],
 )
 def test_win_frequency_is_proportional_to_entry_count(entrant_ranges, voided_ranges):
-    generator = random.Random(2027)  # noqa: S311
+    generator = random.Random(2027)
     seeds = [generator.randbytes(SEED_SIZE_BYTES) for _ in range(TRIAL_COUNT)]
     win_counts = Counter(compute_winning_number(seed, DRAW_ID, 50, voided_ranges) for seed in seeds)
 
