@@ -2,19 +2,23 @@ import {AppRegistry} from 'react-native';
 
 import App from '../../App';
 import {navigationRef} from '../../src/navigation/navigationRef';
-import {createFakePlatform} from '../fakes/createFakePlatform';
-import FakeOverlays from '../fakes/FakeOverlays';
+import {createBrowserPlatform} from '../fakes/browser/createBrowserPlatform';
+import {createDevSignIn} from '../fakes/createDevSignIn';
+import {createPreviewPush} from '../fakes/previewPush';
 
-const platform = createFakePlatform(window.previewOptions);
+const {apiUrl} = window;
+const {signIn, AccountChooser} = createDevSignIn(apiUrl);
+const push = createPreviewPush();
+const platform = createBrowserPlatform({apiUrl, signIn, push});
 
-// Browser tests open screens and inspect the fakes through this object.
-window.preview = {navigationRef, platform};
+// Browser tests open screens through this reference.
+window.navigationRef = navigationRef;
 
 function Preview() {
   return (
     <>
       <App platform={platform} />
-      <FakeOverlays />
+      <AccountChooser />
     </>
   );
 }

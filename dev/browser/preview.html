@@ -89,10 +89,7 @@
 
       async function startApp() {
         await Promise.all(fonts.map(loadFont));
-        window.previewOptions = {
-          apiUrl: `http://${location.hostname}:${apiPort}`,
-          ...window.previewOptions,
-        };
+        window.apiUrl = `http://${location.hostname}:${apiPort}`;
         const script = document.createElement('script');
         script.src = bundlePath;
         script.onerror = () => showBundleError(script.src);
