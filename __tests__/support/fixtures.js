@@ -16,3 +16,32 @@ export function getTimeFromNow(hours) {
 export function buildFixture(schemaName, overrides) {
   return completeValue(getSchema(schemaName), overrides);
 }
+
+export function buildUser(overrides) {
+  return buildFixture('CurrentUser', {
+    displayName: 'Maya Chen',
+    role: 'participant',
+    timeZone: 'America/Chicago',
+    notifyPrefs: {newEvents: true, draws: true, reminders: true},
+    ...overrides,
+  });
+}
+
+/** Builds a published event that serves as a detail and as a card. */
+export function buildEvent(overrides) {
+  const event = buildFixture('EventDetail', {
+    title: 'Rooftop Jazz Night',
+    description: 'A quartet plays standards above the river.',
+    categoryId: 'music',
+    status: 'published',
+    startAt: getTimeFromNow(24),
+    endAt: getTimeFromNow(27),
+    timeZone: 'UTC',
+    venueName: 'The Roof Garden',
+    lat: 41.89,
+    lng: -87.645,
+    ...overrides,
+    organizer: {displayName: 'Riverside Collective', ...overrides?.organizer},
+  });
+  return {...overrides, ...event};
+}

@@ -19,11 +19,13 @@ function createApp(page, position) {
   }
 
   /** Starts the app, signed in as `user`, or as a fresh install without one. */
-  async function open({user, device, storage, path = '/preview'} = {}) {
+  async function open(options = {}) {
+    const {user, device, preferences, storage, path = '/preview'} = options;
     await page.addInitScript(prepareDevice, {
       device: {position, ...device},
       storage: {
         ...(user && {[TOKENS_KEY]: JSON.stringify(user.tokens)}),
+        ...(preferences && {preferences: JSON.stringify(preferences)}),
         ...storage,
       },
     });
@@ -31,9 +33,11 @@ function createApp(page, position) {
     await waitForNavigator();
   }
 
-  async function openAsGuest(options) {
-    await open(options);
-    await page.getByRole('button', {name: 'Look around first'}).click();
+  function openAsGuest(options) {
+    return open({
+      ...options,
+      preferences: {isGuest: true, ...options?.preferences},
+    });
   }
 
   async function restart() {

@@ -20,7 +20,13 @@ function listStateNames({states, dataPath}) {
 }
 
 async function showScene({scene, stateName, api, app}) {
-  const {account = 'participant', dataPath, device, storage} = scene;
+  const {
+    account = 'participant',
+    dataPath,
+    device,
+    preferences,
+    storage,
+  } = scene;
   const {page} = app;
   const state = STATES[stateName];
   const waitUntilIdle = trackRequests(page);
@@ -29,7 +35,7 @@ async function showScene({scene, stateName, api, app}) {
   const user = data?.user ?? accountUser;
 
   await state.beforeOpen?.(page, dataPath);
-  await app.open({user, device, storage});
+  await app.open({user, device, preferences, storage});
   await scene.open?.({...data, api, app, page, user, stateName});
   await waitUntilIdle({ignorePendingRequests: state.hasPendingRequests});
   if (state.afterOpen) {
