@@ -103,7 +103,7 @@ module.exports = [
     rules: {'no-restricted-syntax': ['error', WEB_BRANCH]},
   },
   {
-    files: ['*.config.js', '{__tests__,dev,e2e,scripts}/**/*.{js,jsx}'],
+    files: ['*.config.js', '{__tests__,dev,e2e}/**/*.{js,jsx}'],
     languageOptions: {globals: {...globals.node, ...globals.browser}},
   },
   {
@@ -111,7 +111,7 @@ module.exports = [
     languageOptions: {globals: globals.jest},
   },
   {
-    files: ['scripts/**/*.js', 'e2e/screenshots/harness/**/*.js'],
+    files: ['dev/scripts/**/*.js', 'e2e/screenshots/harness/**/*.js'],
     rules: {'no-console': 'off'},
   },
   {

@@ -35,7 +35,7 @@ module.exports = async function startServices() {
   Object.assign(process.env, {API_PORT, METRO_PORT, SMTP_PORT});
   fs.mkdirSync('test-results', {recursive: true});
   const logFile = fs.openSync(LOG_PATH, 'w');
-  const services = fork('scripts/dev.js', ['--temporary'], {
+  const services = fork('dev/scripts/startDev.js', ['--temporary'], {
     stdio: ['ignore', logFile, logFile, 'ipc'],
   });
   const exited = once(services, 'exit');

@@ -2,8 +2,8 @@ const {spawnSync} = require('node:child_process');
 const {setTimeout: sleep} = require('node:timers/promises');
 const {concurrently} = require('concurrently');
 
-const {BUNDLE_PATH} = require('../dev/browser/servePreviewPage');
-const {getPorts} = require('../dev/ports');
+const {BUNDLE_PATH} = require('../browser/servePreviewPage');
+const {getPorts} = require('../ports');
 
 const POLL_INTERVAL_MS = 300;
 
