@@ -1,3 +1,5 @@
+export const MAX_IMAGE_COUNT = 5;
+
 const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 
 const TIME_FIELDS = ['startAt', 'endAt', 'timeZone'];
@@ -24,7 +26,10 @@ export function buildFormValues(event) {
     pin: typeof event.lat === 'number' ? {lat: event.lat, lng: event.lng} : null,
     capacity: event.capacity?.toString() ?? '',
     priceText: event.priceText ?? '',
-    images: event.images ?? [],
+    images: (event.images ?? []).map((url, index) => ({
+      url,
+      thumbnailUrl: event.imageThumbnailUrls[index],
+    })),
   };
 }
 
@@ -66,6 +71,10 @@ export function getChangedFields(values, baseValues) {
       JSON.stringify(serializeField(name, values[name])) !==
       JSON.stringify(serializeField(name, baseValues[name])),
   );
+}
+
+export function hasChanges(values, baseValues) {
+  return getChangedFields(values, baseValues).length > 0;
 }
 
 /**
