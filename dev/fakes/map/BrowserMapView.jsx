@@ -6,8 +6,9 @@ import {
   useRef,
   useState,
 } from 'react';
-import {StyleSheet, Text, useColorScheme, View} from 'react-native';
+import {StyleSheet, Text, View} from 'react-native';
 
+import {useTheme} from '../../../src/context/ThemeContext';
 import BrowserMarker from './BrowserMarker';
 import {fitCameraToRegion, getCameraRegion} from './camera';
 import {CameraContext} from './CameraContext';
@@ -30,7 +31,7 @@ export default function BrowserMapView({
   style,
   children,
 }) {
-  const colorScheme = useColorScheme();
+  const colorScheme = useTheme().isDark ? 'dark' : 'light';
   const canvasRef = useRef(null);
   const pendingRegionRef = useRef(initialRegion);
   const [camera, setCamera] = useState(null);

@@ -1,0 +1,9 @@
+import FastImage from '@d11/react-native-fast-image';
+
+export function prefetchImages(urls) {
+  FastImage.preload(urls.map(uri => ({uri})));
+}
+
+export default function CachedImage({uri, ...imageProps}) {
+  return <FastImage source={{uri}} {...imageProps} />;
+}

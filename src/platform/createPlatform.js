@@ -1,0 +1,36 @@
+import {Linking} from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import LinearGradient from 'react-native-linear-gradient';
+
+import CachedImage, {prefetchImages} from './CachedImage';
+import DateTimePicker from './DateTimePicker';
+import {files} from './files';
+import {haptics} from './haptics';
+import {imagePicker} from './imagePicker';
+import {location} from './location';
+import {map} from './map';
+import {push} from './push';
+import {share} from './share';
+import {tokenStorage} from './tokenStorage';
+
+/** Build the phone's platform. The entry point chooses `apiUrl` and `signIn`. */
+export function createPlatform({apiUrl, signIn}) {
+  return {
+    apiUrl,
+    signIn,
+    hideSplashScreen: () => BootSplash.hide({fade: true}),
+    openSystemSettings: () => Linking.openSettings(),
+    tokenStorage,
+    location,
+    map,
+    Gradient: LinearGradient,
+    CachedImage,
+    prefetchImages,
+    DateTimePicker,
+    imagePicker,
+    share,
+    files,
+    haptics,
+    push,
+  };
+}
