@@ -2,6 +2,7 @@ const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
   '@gorhom',
   '@noble',
+  '@notifee',
   '@react-navigation',
   '@shopify/flash-list',
   'kdbush',
