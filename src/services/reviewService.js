@@ -1,0 +1,33 @@
+import {apiClient} from './apiClient';
+
+export async function fetchReviews(organizerId, {cursor, signal}) {
+  const {data} = await apiClient.get(`/organizers/${organizerId}/reviews`, {
+    params: {cursor},
+    signal,
+  });
+  return data;
+}
+
+export async function fetchReviewableEvents(organizerId) {
+  const {data} = await apiClient.get(
+    `/organizers/${organizerId}/reviewable-events`,
+  );
+  return data.items;
+}
+
+export async function createReview({eventId, rating, text}) {
+  const {data} = await apiClient.post(`/events/${eventId}/reviews`, {
+    rating,
+    text,
+  });
+  return data;
+}
+
+export async function updateReview(reviewId, {rating, text}) {
+  const {data} = await apiClient.patch(`/reviews/${reviewId}`, {rating, text});
+  return data;
+}
+
+export async function deleteReview(reviewId) {
+  await apiClient.delete(`/reviews/${reviewId}`);
+}
