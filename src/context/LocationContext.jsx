@@ -1,10 +1,4 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useMemo,
-  useState,
-} from 'react';
+import {createContext, useCallback, useContext, useMemo, useState} from 'react';
 import {useForegroundEffect} from '../hooks/useForegroundEffect';
 import {findNearestCity} from '../utils/cities';
 import {getDistanceKm} from '../utils/geo';
@@ -102,7 +96,14 @@ export function LocationProvider({children}) {
       chooseCity,
       requestDeviceLocation,
     }),
-    [area, devicePosition, activeCity, status, chooseCity, requestDeviceLocation],
+    [
+      area,
+      devicePosition,
+      activeCity,
+      status,
+      chooseCity,
+      requestDeviceLocation,
+    ],
   );
 
   return <LocationContext value={value}>{children}</LocationContext>;

@@ -4,7 +4,10 @@ import {usePreference} from '../context/PreferencesContext';
 /** The mode selects the tab set. Only the organizer role has it. */
 export function useOrganizerMode() {
   const {user} = useAuth();
-  const [isSelected, setOrganizerMode] = usePreference('isOrganizerMode', false);
+  const [isSelected, setOrganizerMode] = usePreference(
+    'isOrganizerMode',
+    false,
+  );
   return {
     isOrganizerMode: isSelected && user?.role === 'organizer',
     setOrganizerMode,

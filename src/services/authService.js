@@ -1,5 +1,6 @@
 import {getDeviceTimeZone} from '../utils/time';
 import {apiClient} from './apiClient';
+import {getTokens} from './tokenStore';
 
 /** @returns {Promise<import('./apiTypes').SignInResponse>} */
 export async function createSession(provider, credential) {
@@ -12,7 +13,8 @@ export async function createSession(provider, credential) {
 }
 
 export async function revokeSession() {
-  await apiClient.post('/auth/sign-out');
+  const {refreshToken} = await getTokens();
+  await apiClient.post('/auth/sign-out', {refreshToken}, {isAnonymous: true});
 }
 
 export async function fetchCurrentUser() {

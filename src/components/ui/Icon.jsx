@@ -1,0 +1,15 @@
+import {Ionicons} from '@react-native-vector-icons/ionicons/static';
+import {useTheme} from '../../context/ThemeContext';
+
+export function Icon({name, size = 20, color = 'text', style}) {
+  const {colors} = useTheme();
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={style}
+    />
+  );
+}

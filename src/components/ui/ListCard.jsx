@@ -1,0 +1,23 @@
+import {Children, Fragment} from 'react';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme';
+import {Card} from './Card';
+import {Divider} from './Divider';
+
+/** A card with a divider between its rows. */
+export function ListCard({style, children}) {
+  return (
+    <Card style={[styles.card, style]}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: spacing.xs},
+});

@@ -1,0 +1,35 @@
+import {useEffect} from 'react';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import {useTheme} from '../../context/ThemeContext';
+import {radii} from '../../theme';
+
+/** A pulsing block that stands for content being loaded. */
+export function Skeleton({
+  width = '100%',
+  height = 14,
+  radius = radii.pill,
+  style,
+}) {
+  const {colors} = useTheme();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.55, {duration: 800}), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      style={[
+        {width, height, borderRadius: radius, backgroundColor: colors.border},
+        style,
+        pulseStyle,
+      ]}
+    />
+  );
+}

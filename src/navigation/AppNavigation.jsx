@@ -1,0 +1,49 @@
+import {PortalProvider} from '@gorhom/portal';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {useMemo, useState} from 'react';
+import {useAuth} from '../context/AuthContext';
+import {usePreference} from '../context/PreferencesContext';
+import {useTheme} from '../context/ThemeContext';
+import {useAppOpenReport} from '../hooks/useAppOpenReport';
+import {useResumeAfterSignIn} from '../hooks/useRequireSignIn';
+import {navigationRef} from './navigationRef';
+import {RootStack} from './RootStack';
+import {useDeepLinks} from './useDeepLinks';
+
+export function AppNavigation({initialState}) {
+  const {colors, isDark} = useTheme();
+  const isSignedIn = useAuth().user !== null;
+  const [isGuest] = usePreference('isGuest', false);
+  const [needsOnboarding] = usePreference('needsOnboarding', false);
+  const [isNavigatorReady, setIsNavigatorReady] = useState(false);
+  const hasEntered = isSignedIn || isGuest;
+
+  useAppOpenReport();
+  useDeepLinks({isNavigatorReady, hasEntered});
+  useResumeAfterSignIn(needsOnboarding);
+
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {...DefaultTheme.colors, background: colors.background},
+    }),
+    [colors, isDark],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      initialState={initialState}
+      onReady={() => setIsNavigatorReady(true)}>
+      <PortalProvider>
+        <RootStack
+          hasEntered={hasEntered}
+          isSignedIn={isSignedIn}
+          needsOnboarding={needsOnboarding}
+        />
+      </PortalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,32 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {StatusBar} from 'react-native';
+import {ErrorBoundary} from '../components/ErrorBoundary';
+import {ToastHost} from '../components/ui';
+import {useAuth} from '../context/AuthContext';
+import {usePlatform} from '../context/PlatformContext';
+import {AccountLoadingScreen} from '../screens/auth/AccountLoadingScreen';
+import {AppNavigation} from './AppNavigation';
+
+export function RootNavigator({initialState}) {
+  const platform = usePlatform();
+  const queryClient = useQueryClient();
+  const {user, hasSession} = useAuth();
+
+  useEffect(() => {
+    platform.hideSplashScreen();
+  }, [platform]);
+
+  // Cached data may be what failed to render, so recovery loads it again.
+  return (
+    <ErrorBoundary onReset={() => queryClient.resetQueries()}>
+      <StatusBar barStyle="light-content" />
+      {hasSession && !user ? (
+        <AccountLoadingScreen />
+      ) : (
+        <AppNavigation initialState={initialState} />
+      )}
+      <ToastHost />
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,61 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {CityPickerScreen} from '../screens/location/CityPickerScreen';
+import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
+import {memberScreens, publicScreens} from './screens';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+// Not native modals, which iOS would present above the sheets and toasts.
+const SLIDE_UP = {animation: 'slide_from_bottom'};
+const SLIDE_UP_SCREENS = ['EventEditor', 'PhotoEditor', 'WriteReview'];
+
+// A screen for another event or organizer is pushed, never reused.
+function getScreenId({params}) {
+  return params?.eventId ?? params?.organizerId ?? params?.drawId;
+}
+
+function renderScreens(screens) {
+  return Object.entries(screens).map(([name, component]) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component}
+      getId={getScreenId}
+      options={SLIDE_UP_SCREENS.includes(name) ? SLIDE_UP : undefined}
+    />
+  ));
+}
+
+/** When the current screen stops being listed, the first listed one opens. */
+export function RootStack({hasEntered, isSignedIn, needsOnboarding}) {
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      {isSignedIn && needsOnboarding && (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
+      {hasEntered && (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen
+            name="CityPicker"
+            component={CityPickerScreen}
+            options={SLIDE_UP}
+          />
+          {renderScreens(publicScreens)}
+        </>
+      )}
+      {isSignedIn ? (
+        renderScreens(memberScreens)
+      ) : (
+        <Stack.Screen
+          name="SignIn"
+          navigationKey={hasEntered ? 'guest' : 'welcome'}
+          component={SignInScreen}
+          options={hasEntered ? SLIDE_UP : undefined}
+        />
+      )}
+    </Stack.Navigator>
+  );
+}

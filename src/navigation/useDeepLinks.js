@@ -1,0 +1,31 @@
+import {useEffect, useState} from 'react';
+import {Linking} from 'react-native';
+import {usePreference} from '../context/PreferencesContext';
+import {parseDeepLink} from './deepLinks';
+import {navigationRef} from './navigationRef';
+
+/** Open linked screens. Someone who has not signed in enters as a guest. */
+export function useDeepLinks({isNavigatorReady, hasEntered}) {
+  const [, setIsGuest] = usePreference('isGuest', false);
+  const [route, setRoute] = useState(null);
+
+  useEffect(() => {
+    Linking.getInitialURL().then(url => setRoute(parseDeepLink(url)));
+    const subscription = Linking.addEventListener('url', ({url}) =>
+      setRoute(parseDeepLink(url)),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!route || !isNavigatorReady) {
+      return;
+    }
+    if (hasEntered) {
+      navigationRef.navigate(route.name, route.params);
+      setRoute(null);
+    } else {
+      setIsGuest(true);
+    }
+  }, [route, isNavigatorReady, hasEntered, setIsGuest]);
+}
