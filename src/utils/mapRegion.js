@@ -1,0 +1,65 @@
+// A region is `{lat, lng, latDelta, lngDelta}`: a center and spans in degrees.
+
+export const TILE_SIZE_PX = 256;
+const KM_PER_DEGREE = 111.2;
+
+function getLongitudeScale(lat) {
+  return Math.cos((lat * Math.PI) / 180);
+}
+
+/** A map fits the whole region, so the short `latDelta` lets its width decide. */
+function createRegion({lat, lng}, lngDelta) {
+  const clampedLngDelta = Math.min(lngDelta, 120);
+  const latDelta = (clampedLngDelta * getLongitudeScale(lat)) / 2;
+  return {lat, lng, latDelta, lngDelta: clampedLngDelta};
+}
+
+export function createRegionOfWidth(center, widthKm) {
+  const kmPerLngDegree = KM_PER_DEGREE * getLongitudeScale(center.lat);
+  return createRegion(center, widthKm / kmPerLngDegree);
+}
+
+export function createRegionAtZoom(center, zoom, mapWidth) {
+  return createRegion(center, (360 * mapWidth) / (TILE_SIZE_PX * 2 ** zoom));
+}
+
+/** Return the Web Mercator zoom level of `region` on a map of `mapWidth`. */
+export function getRegionZoom(region, mapWidth) {
+  return Math.log2((360 * mapWidth) / (TILE_SIZE_PX * region.lngDelta));
+}
+
+function wrapLongitude(lng) {
+  return lng - 360 * Math.round(lng / 360);
+}
+
+export function isInRegion({lat, lng}, region) {
+  return (
+    Math.abs(lat - region.lat) <= region.latDelta / 2 &&
+    Math.abs(wrapLongitude(lng - region.lng)) <= region.lngDelta / 2
+  );
+}
+
+function snapRange(center, span) {
+  const step = 2 ** Math.ceil(Math.log2(span / 4));
+  const halfSpan = span * 0.6;
+  return [
+    Math.floor((center - halfSpan) / step) * step,
+    Math.ceil((center + halfSpan) / step) * step,
+  ];
+}
+
+/**
+ * Return bounds that contain `region`, snapped outward to a grid so that a
+ * short pan reuses the same request. `west > east` crosses the antimeridian.
+ */
+export function getQueryBounds(region) {
+  const [south, north] = snapRange(region.lat, region.latDelta);
+  const [west, east] = snapRange(region.lng, region.lngDelta);
+  const spansWorld = east - west >= 360;
+  return {
+    west: spansWorld ? -180 : wrapLongitude(west),
+    south: Math.max(south, -90),
+    east: spansWorld ? 180 : wrapLongitude(east),
+    north: Math.min(north, 90),
+  };
+}
