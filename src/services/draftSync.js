@@ -78,7 +78,8 @@ async function pushStoredDrafts(userId, onSaved) {
       await removeDraft(userId, draft.id);
     } catch (error) {
       if (!REFUSAL_STATUSES.includes(error.status)) {
-        throw error;
+        // Not about this draft, which therefore waits for the next sync.
+        return;
       }
       const [fieldError] = Object.values(error.fieldErrors ?? {});
       await storeDraft(userId, {...draft, syncError: fieldError ?? error.message});

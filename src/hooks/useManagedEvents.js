@@ -1,0 +1,128 @@
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useCallback} from 'react';
+import {useAuth} from '../context/AuthContext';
+import {removeDraft} from '../services/draftStore';
+import {fetchDashboard} from '../services/organizerService';
+import {
+  cancelEvent,
+  createAnnouncement,
+  deleteEvent,
+  duplicateEvent,
+  fetchOwnEvent,
+  fetchOwnEvents,
+  fetchPosters,
+  submitEvent,
+  withdrawEvent,
+} from '../services/publishingService';
+import {useApiMutation} from './useApiMutation';
+import {usePagedQuery} from './usePagedQuery';
+
+const LIST_KEY = ['managedEvents', 'list'];
+const DASHBOARD_KEY = ['managedEvents', 'dashboard'];
+const DEPENDENT_KEYS = [LIST_KEY, DASHBOARD_KEY, ['events'], ['organizers']];
+const OFFLINE_MESSAGE = 'Connect to change this event.';
+
+export function getManagedEventKey(eventId) {
+  return ['managedEvents', 'detail', eventId];
+}
+
+function mergeDashboardPages({pages}) {
+  return {...pages[0], events: pages.flatMap(page => page.events.items)};
+}
+
+export function useDashboard() {
+  const {user} = useAuth();
+  return usePagedQuery({
+    queryKey: DASHBOARD_KEY,
+    fetchPage: options => fetchDashboard(user.id, options),
+    getNextPageParam: lastPage => lastPage.events.nextCursor,
+    select: mergeDashboardPages,
+  });
+}
+
+export function useManagedEvents() {
+  return usePagedQuery({queryKey: LIST_KEY, fetchPage: fetchOwnEvents});
+}
+
+export function useManagedEvent(eventId, {enabled = true} = {}) {
+  return useQuery({
+    queryKey: getManagedEventKey(eventId),
+    queryFn: ({signal}) => fetchOwnEvent(eventId, {signal}),
+    staleTime: 0,
+    enabled,
+  });
+}
+
+export function usePosters() {
+  return useQuery({queryKey: ['posters'], queryFn: fetchPosters});
+}
+
+/** Return a function that caches a saved event and refreshes what lists it. */
+export function useCacheManagedEvent() {
+  const queryClient = useQueryClient();
+  return useCallback(
+    event => {
+      queryClient.setQueryData(getManagedEventKey(event.id), event);
+      DEPENDENT_KEYS.forEach(queryKey =>
+        queryClient.invalidateQueries({queryKey}),
+      );
+    },
+    [queryClient],
+  );
+}
+
+function useEventMutation(eventId, sendRequest, options) {
+  const cacheEvent = useCacheManagedEvent();
+  return useApiMutation({
+    mutationFn: () => sendRequest(eventId),
+    onSuccess: cacheEvent,
+    invalidates: [getManagedEventKey(eventId)],
+    offlineMessage: OFFLINE_MESSAGE,
+    ...options,
+  });
+}
+
+export function useSubmitEvent(eventId) {
+  return useEventMutation(eventId, submitEvent, {
+    successMessage: 'Submitted for review.',
+  });
+}
+
+export function useWithdrawEvent(eventId) {
+  return useEventMutation(eventId, withdrawEvent, {
+    successMessage: 'Withdrawn. It’s a draft again.',
+  });
+}
+
+export function useCancelEvent(eventId) {
+  return useEventMutation(eventId, cancelEvent, {
+    successMessage: 'Event cancelled.',
+    invalidates: [getManagedEventKey(eventId), ['draws']],
+  });
+}
+
+export function useDuplicateEvent(eventId) {
+  return useEventMutation(eventId, duplicateEvent, {
+    successMessage: 'Copied to a new draft.',
+  });
+}
+
+export function useDeleteEvent(eventId) {
+  const {user} = useAuth();
+  return useApiMutation({
+    mutationFn: () => deleteEvent(eventId),
+    onSuccess: () => removeDraft(user.id, eventId),
+    invalidates: DEPENDENT_KEYS,
+    offlineMessage: OFFLINE_MESSAGE,
+    successMessage: 'Event deleted.',
+  });
+}
+
+export function useCreateAnnouncement(eventId) {
+  return useApiMutation({
+    mutationFn: text => createAnnouncement(eventId, text),
+    invalidates: [['events', 'detail', eventId]],
+    offlineMessage: 'Connect to send an announcement.',
+    isErrorInline: true,
+  });
+}

@@ -1,0 +1,79 @@
+import {StyleSheet, View} from 'react-native';
+import {
+  Avatar,
+  EmptyState,
+  Header,
+  QueryScrollView,
+  Row,
+  Screen,
+  Text,
+} from '../../components/ui';
+import {useAuth} from '../../context/AuthContext';
+import {useDashboard} from '../../hooks/useManagedEvents';
+import {spacing} from '../../theme';
+import {DashboardSkeleton} from './DashboardSkeleton';
+import {EventPerformanceTable} from './EventPerformanceTable';
+import {JoinsChart} from './JoinsChart';
+import {NewEventButton} from './NewEventButton';
+import {TotalsCard} from './TotalsCard';
+
+const HEADER_OVERLAP = 40;
+
+export function DashboardScreen({navigation}) {
+  const {user} = useAuth();
+  const query = useDashboard();
+
+  return (
+    <Screen>
+      <Header overlap={HEADER_OVERLAP}>
+        <Row>
+          <Avatar name={user.displayName} photoUrl={user.photoUrl} />
+          <View style={styles.identity}>
+            <Text variant="caption" color="headerTextSecondary">
+              Organizer
+            </Text>
+            <Text
+              role="heading"
+              variant="heading"
+              color="headerText"
+              numberOfLines={1}>
+              {user.displayName}
+            </Text>
+          </View>
+          <NewEventButton />
+        </Row>
+      </Header>
+      <QueryScrollView
+        query={query}
+        skeleton={<DashboardSkeleton />}
+        contentStyle={styles.content}>
+        {({totals, dailyJoins, joinChangePercent, events}) => (
+          <>
+            <TotalsCard totals={totals} />
+            {events.length > 0 ? (
+              <>
+                <JoinsChart days={dailyJoins} changePercent={joinChangePercent} />
+                <EventPerformanceTable events={events} query={query} />
+              </>
+            ) : (
+              <EmptyState
+                illustration="megaphone"
+                title="Publish your first event"
+                message="Once it’s approved, you’ll see here who looks, saves and joins."
+                action={{
+                  label: 'Create an event',
+                  onPress: () => navigation.navigate('EventEditor'),
+                }}
+              />
+            )}
+          </>
+        )}
+      </QueryScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {flex: 1},
+  content: {paddingTop: spacing.xs},
+});

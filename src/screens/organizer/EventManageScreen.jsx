@@ -1,0 +1,67 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useState} from 'react';
+import {
+  Header,
+  IconButton,
+  ListSkeleton,
+  QueryScrollView,
+  Screen,
+} from '../../components/ui';
+import {useManagedEvent} from '../../hooks/useManagedEvents';
+import {ManagedDrawCard} from '../draws/ManagedDrawCard';
+import {EventActionTiles} from './EventActionTiles';
+import {EventMenu} from './EventMenu';
+import {EventStatusCard} from './EventStatusCard';
+import {EventStatusNotice} from './EventStatusNotice';
+import {EventTransitionButtons} from './EventTransitionButtons';
+import {ParticipantsCard} from './ParticipantsCard';
+
+export function EventManageScreen({navigation, route}) {
+  const queryClient = useQueryClient();
+  const query = useManagedEvent(route.params.eventId);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const hasMenu = Boolean(query.data?.publishedAt);
+
+  function refreshScreen() {
+    return queryClient.invalidateQueries({queryKey: ['managedEvents']});
+  }
+
+  return (
+    <Screen>
+      <Header
+        title="Manage event"
+        onBack={navigation.goBack}
+        actions={
+          hasMenu && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label="More actions"
+              variant="header"
+              onPress={() => setIsMenuOpen(true)}
+            />
+          )
+        }
+      />
+      <QueryScrollView
+        query={query}
+        onRefresh={refreshScreen}
+        skeleton={<ListSkeleton imageSize={56} />}>
+        {event => (
+          <>
+            <EventStatusCard event={event} />
+            <EventStatusNotice event={event} />
+            <EventActionTiles event={event} />
+            <ManagedDrawCard event={event} />
+            {event.publishedAt && <ParticipantsCard event={event} />}
+            <EventTransitionButtons event={event} />
+            <EventMenu
+              event={event}
+              isVisible={isMenuOpen}
+              onClose={() => setIsMenuOpen(false)}
+            />
+          </>
+        )}
+      </QueryScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ListCard, Photo, Row, Text, Touchable} from '../../components/ui';
+import {spacing} from '../../theme';
+import {formatCount} from '../../utils/format';
+import {formatWallClock} from '../../utils/time';
+import {ShowMoreButton} from './ShowMoreButton';
+
+const MIN_WIDTH_FOR_PHOTOS = 360;
+const MAX_FONT_SCALE = 1.15;
+
+const COLUMNS = [
+  {label: 'Views', field: 'viewCount'},
+  {label: 'Saves', field: 'favoriteCount'},
+  {label: 'Joins', field: 'joinCount'},
+  {label: 'Entries', field: 'drawEntryCount'},
+];
+
+function buildRowLabel(event) {
+  const figures = COLUMNS.filter(({field}) => event[field] !== null).map(
+    ({label, field}) => `${label}: ${event[field]}`,
+  );
+  return [event.title, ...figures].join(', ');
+}
+
+export function EventPerformanceTable({events, query}) {
+  const navigation = useNavigation();
+  const hasPhotos = useWindowDimensions().width >= MIN_WIDTH_FOR_PHOTOS;
+
+  return (
+    <>
+      <ListCard>
+        <Row gap={0} style={styles.row}>
+          <Text role="heading" variant="heading" style={styles.event}>
+            Events
+          </Text>
+          {COLUMNS.map(({label}) => (
+            <Text
+              key={label}
+              aria-hidden
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={1}
+              style={styles.cell}>
+              {label}
+            </Text>
+          ))}
+        </Row>
+        {events.map(event => (
+          <Touchable
+            key={event.id}
+            aria-label={buildRowLabel(event)}
+            onPress={() =>
+              navigation.navigate('EventManage', {eventId: event.id})
+            }>
+            <Row gap={0} style={styles.row}>
+              {hasPhotos && (
+                <Photo uri={event.thumbnailUrl} size={36} style={styles.photo} />
+              )}
+              <View style={styles.event}>
+                <Text variant="captionStrong" numberOfLines={2}>
+                  {event.title}
+                </Text>
+                <Text variant="caption" color="textSecondary">
+                  {formatWallClock(event.startAt, 'MMM d')}
+                </Text>
+              </View>
+              {COLUMNS.map(({field}) => (
+                <Text
+                  key={field}
+                  variant="captionStrong"
+                  isTabular
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                  style={styles.cell}>
+                  {event[field] === null ? '–' : formatCount(event[field])}
+                </Text>
+              ))}
+            </Row>
+          </Touchable>
+        ))}
+      </ListCard>
+      <ShowMoreButton query={query} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {paddingVertical: spacing.md},
+  photo: {marginRight: spacing.sm, borderRadius: 10},
+  event: {flex: 1},
+  cell: {width: 44, textAlign: 'right'},
+});
