@@ -65,7 +65,7 @@ def encode_cursor(*values: object) -> str:
 @cache
 def get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
     item_types = tuple(CURSOR_VALUE_TYPES.get(value_type, value_type) for value_type in value_types)
-    return TypeAdapter(tuple.__class_getitem__(item_types))
+    return TypeAdapter(tuple[item_types])  # type: ignore[valid-type]
 
 
 def decode_cursor(cursor: str, *value_types: type) -> tuple[Any, ...]:

@@ -55,6 +55,8 @@ class Settings(DatabaseSettings):
     facebook_app_id: str | None = None
     facebook_app_secret: SecretStr | None = None
 
+    app_store_url: str | None = None
+    play_store_url: str | None = None
     android_package_name: str = "app.hereabouts"
     android_certificate_fingerprints: list[str] = []
 

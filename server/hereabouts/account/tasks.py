@@ -1,0 +1,3 @@
+from hereabouts.core.jobs import JobRegistry
+
+jobs = JobRegistry()

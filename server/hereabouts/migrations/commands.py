@@ -1,0 +1,13 @@
+from alembic import command
+from alembic.config import Config
+
+
+def build_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "hereabouts:migrations")
+    return config
+
+
+def upgrade_database(database_url: str) -> None:
+    """Apply all migrations. This starts an event loop, so async callers need a thread."""
+    command.upgrade(build_alembic_config(database_url), "head")
