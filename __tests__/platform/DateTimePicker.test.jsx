@@ -7,8 +7,8 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
-import AndroidDateTimePicker from '../../src/platform/DateTimePicker/AndroidDateTimePicker';
-import IosDateTimePicker from '../../src/platform/DateTimePicker/IosDateTimePicker';
+import {AndroidDateTimePicker} from '../../src/platform/DateTimePicker/AndroidDateTimePicker';
+import {IosDateTimePicker} from '../../src/platform/DateTimePicker/IosDateTimePicker';
 import {renderWithProviders} from '../support/renderWithProviders';
 
 jest.mock('@react-native-community/datetimepicker', () => ({

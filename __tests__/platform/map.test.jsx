@@ -1,8 +1,8 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Platform, Text} from 'react-native';
 
-import MapView from '../../src/platform/map/MapView';
-import Marker from '../../src/platform/map/Marker';
+import {MapView} from '../../src/platform/map/MapView';
+import {Marker} from '../../src/platform/map/Marker';
 import {renderWithProviders} from '../support/renderWithProviders';
 
 jest.mock('react-native-maps', () => ({
@@ -91,7 +91,7 @@ test.each([
   jest.isolateModules(() => {
     jest.doMock('react-native', () => ({Platform}));
     jest.doMock('react-native-config', () => ({GOOGLE_MAPS_API_KEY: key}));
-    jest.doMock('../../src/platform/map/MapView', () => MapView);
+    jest.doMock('../../src/platform/map/MapView', () => ({MapView}));
 
     expect(require('../../src/platform/map').map.isAvailable).toBe(expected);
   });

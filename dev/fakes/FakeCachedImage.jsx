@@ -1,5 +1,5 @@
 import {Image} from 'react-native';
 
-export default function FakeCachedImage({uri, ...imageProps}) {
+export function FakeCachedImage({uri, ...imageProps}) {
   return <Image source={{uri}} {...imageProps} />;
 }

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {TextInput} from 'react-native';
 
-import FakeDialog from './FakeDialog';
+import {FakeDialog} from './FakeDialog';
 
-export default function FakeDateTimePicker({
+export function FakeDateTimePicker({
   title,
   value,
   onConfirm,

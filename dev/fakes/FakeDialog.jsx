@@ -1,7 +1,7 @@
 import {Modal, Pressable, StyleSheet, Text, View} from 'react-native';
 
 /** Stands in for a system dialog. `actions` is a list of `{label, onPress}`. */
-export default function FakeDialog({title, actions, onCancel, children}) {
+export function FakeDialog({title, actions, onCancel, children}) {
   return (
     <Modal transparent onRequestClose={onCancel}>
       <View style={styles.backdrop}>

@@ -1,7 +1,7 @@
 import {useSyncExternalStore} from 'react';
 import {v4 as createUuid} from 'uuid';
 
-import FakeDialog from './FakeDialog';
+import {FakeDialog} from './FakeDialog';
 
 // The seed creates these accounts as Google subjects.
 const SEEDED_ACCOUNTS = [

@@ -2,10 +2,10 @@ import {View} from 'react-native';
 
 import {createFakeDevice} from './createFakeDevice';
 import {createFakeLocation} from './createFakeLocation';
-import FakeCachedImage from './FakeCachedImage';
-import FakeDateTimePicker from './FakeDateTimePicker';
-import FakeMapView from './map/FakeMapView';
-import FakeMarker from './map/FakeMarker';
+import {FakeCachedImage} from './FakeCachedImage';
+import {FakeDateTimePicker} from './FakeDateTimePicker';
+import {FakeMapView} from './map/FakeMapView';
+import {FakeMarker} from './map/FakeMarker';
 
 /** Build an in-memory platform, without `push`, whose state is `device`. */
 export function createFakePlatform({

@@ -4,6 +4,6 @@ export function prefetchImages(urls) {
   FastImage.preload(urls.map(uri => ({uri})));
 }
 
-export default function CachedImage({uri, ...imageProps}) {
+export function CachedImage({uri, ...imageProps}) {
   return <FastImage source={{uri}} {...imageProps} />;
 }

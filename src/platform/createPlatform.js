@@ -2,8 +2,8 @@ import {Linking} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import LinearGradient from 'react-native-linear-gradient';
 
-import CachedImage, {prefetchImages} from './CachedImage';
-import DateTimePicker from './DateTimePicker';
+import {CachedImage, prefetchImages} from './CachedImage';
+import {DateTimePicker} from './DateTimePicker';
 import {files} from './files';
 import {haptics} from './haptics';
 import {imagePicker} from './imagePicker';

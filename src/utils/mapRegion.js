@@ -2,21 +2,40 @@
 
 export const TILE_SIZE_PX = 256;
 const KM_PER_DEGREE = 111.2;
+const MAX_LNG_DELTA = 120;
 
 function getLongitudeScale(lat) {
   return Math.cos((lat * Math.PI) / 180);
 }
 
-/** A map fits the whole region, so the short `latDelta` lets its width decide. */
-function createRegion({lat, lng}, lngDelta) {
-  const clampedLngDelta = Math.min(lngDelta, 120);
-  const latDelta = (clampedLngDelta * getLongitudeScale(lat)) / 2;
-  return {lat, lng, latDelta, lngDelta: clampedLngDelta};
+// A map fits the whole region, so with the default `aspectRatio` (height over
+// width) the region's width decides the zoom.
+function createRegion({lat, lng}, requestedLngDelta, aspectRatio = 0.5) {
+  const lngDelta = Math.min(requestedLngDelta, MAX_LNG_DELTA);
+  const latDelta = lngDelta * getLongitudeScale(lat) * aspectRatio;
+  return {lat, lng, latDelta, lngDelta};
 }
 
-export function createRegionOfWidth(center, widthKm) {
+export function createRegionOfWidth(center, widthKm, aspectRatio) {
   const kmPerLngDegree = KM_PER_DEGREE * getLongitudeScale(center.lat);
-  return createRegion(center, widthKm / kmPerLngDegree);
+  return createRegion(center, widthKm / kmPerLngDegree, aspectRatio);
+}
+
+export function scaleRegion(region, factor) {
+  return createRegion(region, region.lngDelta * factor);
+}
+
+/**
+ * Return `region` panned so that `position` is above `coveredFraction` of its
+ * height, or null when it already is.
+ */
+export function panRegionToReveal(region, position, coveredFraction) {
+  const minLat = region.lat + region.latDelta * (coveredFraction - 0.5);
+  if (position.lat >= minLat) {
+    return null;
+  }
+  const center = {lat: region.lat - (minLat - position.lat), lng: region.lng};
+  return createRegion(center, region.lngDelta);
 }
 
 export function createRegionAtZoom(center, zoom, mapWidth) {

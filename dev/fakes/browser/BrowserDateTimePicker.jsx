@@ -1,4 +1,4 @@
-import FakeDateTimePicker from '../FakeDateTimePicker';
+import {FakeDateTimePicker} from '../FakeDateTimePicker';
 
 const INPUT_STYLE = {margin: '0 20px 20px', padding: 12, fontSize: 16};
 
@@ -13,6 +13,6 @@ function DateTimeInput({onChangeText, ...inputProps}) {
   );
 }
 
-export default function BrowserDateTimePicker(pickerProps) {
+export function BrowserDateTimePicker(pickerProps) {
   return <FakeDateTimePicker {...pickerProps} Input={DateTimeInput} />;
 }

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-export default function BrowserGradient({
+export function BrowserGradient({
   colors,
   locations,
   start = {x: 0.5, y: 0},

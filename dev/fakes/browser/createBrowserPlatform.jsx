@@ -2,10 +2,10 @@ import {Image} from 'react-native';
 
 import {createFakeDevice} from '../createFakeDevice';
 import {createFakePlatform} from '../createFakePlatform';
-import BrowserMapView from '../map/BrowserMapView';
-import BrowserMarker from '../map/BrowserMarker';
-import BrowserDateTimePicker from './BrowserDateTimePicker';
-import BrowserGradient from './BrowserGradient';
+import {BrowserMapView} from '../map/BrowserMapView';
+import {BrowserMarker} from '../map/BrowserMarker';
+import {BrowserDateTimePicker} from './BrowserDateTimePicker';
+import {BrowserGradient} from './BrowserGradient';
 import {browserImagePicker} from './browserImagePicker';
 import {browserTokenStorage} from './browserTokenStorage';
 import {createBrowserShare} from './createBrowserShare';

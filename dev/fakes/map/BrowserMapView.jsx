@@ -9,7 +9,7 @@ import {
 import {StyleSheet, Text, View} from 'react-native';
 
 import {useTheme} from '../../../src/context/ThemeContext';
-import BrowserMarker from './BrowserMarker';
+import {BrowserMarker} from './BrowserMarker';
 import {fitCameraToRegion, getCameraRegion} from './camera';
 import {CameraContext} from './CameraContext';
 import {drawBasemap} from './drawBasemap';
@@ -18,7 +18,7 @@ import {useCanvasGestures} from './useCanvasGestures';
 const IDLE_DELAY_MS = 120;
 const CANVAS_STYLE = {width: '100%', height: '100%', touchAction: 'none'};
 
-export default function BrowserMapView({
+export function BrowserMapView({
   ref,
   initialRegion,
   isInteractive = true,

@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 
 import {convertPositionToPixel} from './camera';
 import {CameraContext} from './CameraContext';
-import FakeMarker from './FakeMarker';
+import {FakeMarker} from './FakeMarker';
 
-export default function BrowserMarker({position, zIndex, ...markerProps}) {
+export function BrowserMarker({position, zIndex, ...markerProps}) {
   const camera = use(CameraContext);
   const {left, top} = convertPositionToPixel(camera, position);
   // A marker outside the viewport would let focus scroll the clipped map.

@@ -6,7 +6,7 @@ import {View} from 'react-native';
  * and takes `fireEvent(map, 'regionChangeComplete', region)` and
  * `fireEvent(map, 'press', position)`.
  */
-export default function FakeMapView({ref, initialRegion, ...viewProps}) {
+export function FakeMapView({ref, initialRegion, ...viewProps}) {
   const [region, setRegion] = useState(initialRegion);
   const {onRegionChangeComplete} = viewProps;
 

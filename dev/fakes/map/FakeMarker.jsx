@@ -1,6 +1,6 @@
 import {Pressable, View} from 'react-native';
 
-export default function FakeMarker({accessibilityLabel, onPress, children}) {
+export function FakeMarker({accessibilityLabel, onPress, children}) {
   if (!onPress) {
     return <View aria-label={accessibilityLabel}>{children}</View>;
   }

@@ -1,7 +1,11 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {useEffect, useEffectEvent} from 'react';
 
-import {formatWallClock, parseWallClock, PICKER_TIME_ZONE} from './wallClock';
+import {
+  formatPickerValue,
+  parsePickerValue,
+  PICKER_TIME_ZONE,
+} from './pickerDate';
 
 function openDialog(mode, value) {
   return new Promise(resolve =>
@@ -17,12 +21,12 @@ function openDialog(mode, value) {
 }
 
 /** Android has no combined picker: the time dialog follows the date dialog. */
-export default function AndroidDateTimePicker({value, onConfirm, onCancel}) {
+export function AndroidDateTimePicker({value, onConfirm, onCancel}) {
   const pickDateTime = useEffectEvent(async () => {
-    const date = await openDialog('date', parseWallClock(value));
+    const date = await openDialog('date', parsePickerValue(value));
     const dateTime = date && (await openDialog('time', date));
     if (dateTime) {
-      onConfirm(formatWallClock(dateTime));
+      onConfirm(formatPickerValue(dateTime));
     } else {
       onCancel();
     }

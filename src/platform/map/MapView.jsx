@@ -38,7 +38,7 @@ function fromNativeRegion(region) {
  * - `padding` (`{top, right, bottom, left}`) keeps the provider's attribution
  *   clear of overlays.
  */
-export default function MapView({
+export function MapView({
   ref,
   initialRegion,
   isInteractive = true,

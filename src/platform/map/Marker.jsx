@@ -8,7 +8,7 @@ const SNAPSHOT_DELAY_MS = 500;
  * Centers `children` on `position`. Android draws them into a bitmap, which
  * clips anything outside their bounds.
  */
-export default function Marker({position, onPress, children, ...markerProps}) {
+export function Marker({position, onPress, children, ...markerProps}) {
   // Tracking redraws the bitmap continuously, so it stops once `children` has
   // been laid out, and resumes when `children` changes.
   const [snapshotChildren, setSnapshotChildren] = useState(null);

@@ -2,10 +2,10 @@
 // cannot shift or reject a time that is valid at the venue.
 export const PICKER_TIME_ZONE = 'UTC';
 
-export function parseWallClock(value) {
+export function parsePickerValue(value) {
   return new Date(`${value}:00Z`);
 }
 
-export function formatWallClock(date) {
+export function formatPickerValue(date) {
   return date.toISOString().slice(0, 'YYYY-MM-DDTHH:mm'.length);
 }
