@@ -1,0 +1,1 @@
+"""Development entry, local stand-ins and sample data. The server wheel excludes this package."""

@@ -1,0 +1,68 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+from sqlalchemy import func, select
+
+from dev.seed.catalog import build_seed_id, load_venues
+from dev.seed.service import seed_database
+from hereabouts.core.time import get_current_time
+from hereabouts.draws.models import Draw, DrawStatus
+from hereabouts.draws.winning_number import compute_winning_number, hash_seed
+from hereabouts.events.models import Event, EventStatus, EventView
+from hereabouts.favorites.models import Favorite
+
+
+@pytest.fixture
+def run_seed(run_job):
+    return lambda: run_job(lambda context: seed_database(context.session))
+
+
+async def count_live_events(session):
+    now = get_current_time()
+    return await session.scalar(
+        select(func.count()).where(Event.is_listed, Event.start_at <= now, Event.end_at > now)
+    )
+
+
+def test_venues_are_inside_the_basemap():
+    for venue in load_venues().values():
+        assert 41.835 < venue.lat < 41.95
+        assert -87.735 < venue.lng < -87.59
+
+
+async def test_seed_has_events_in_every_status(run_seed, session):
+    await run_seed()
+
+    assert set(await session.scalars(select(Event.status))) == set(EventStatus)
+
+
+async def test_finished_draws_are_verifiable(run_seed, session):
+    await run_seed()
+
+    draws = (await session.scalars(select(Draw).where(Draw.status == DrawStatus.DRAWN))).all()
+    assert len(draws) == 2
+    for draw in draws:
+        assert draw.seed_hash == hash_seed(draw.seed)
+        assert draw.winning_number == compute_winning_number(
+            draw.seed, draw.id, draw.total_entries, []
+        )
+
+
+async def test_seeding_a_month_later_moves_the_seed_and_keeps_new_rows(
+    run_seed, session, save_rows
+):
+    await run_seed()
+    favorite_key = {
+        "user_id": build_seed_id("users", "moderator"),
+        "event_id": build_seed_id("events", "Makers market"),
+    }
+    await save_rows(Favorite(**favorite_key))
+
+    with time_machine.travel(get_current_time() + timedelta(days=30)):
+        await run_seed()
+
+        latest_view_time = await session.scalar(select(func.max(EventView.created_at)))
+        assert abs(get_current_time() - latest_view_time) < timedelta(days=1)
+        assert await count_live_events(session) >= 5
+    assert await session.get(Favorite, favorite_key)
