@@ -10,9 +10,17 @@ from hereabouts.core.models import Base, Counter, CreationTime, UuidPrimaryKey
 
 class DrawStatus(StrEnum):
     OPEN = "open"
+    # Never stored: `get_draw_status` reports it for an open draw that is past `closes_at`.
     CLOSED = "closed"
     DRAWN = "drawn"
     CANCELLED = "cancelled"
+
+
+class DrawCancelReason(StrEnum):
+    EVENT_CANCELLED = "event_cancelled"
+    EVENT_NOT_PUBLISHED = "event_not_published"
+    NO_ENTRIES = "no_entries"
+    MODERATION = "moderation"
 
 
 class Draw(Base):

@@ -21,19 +21,26 @@ class Subscription:
     draw_ids: set[UUID] = field(default_factory=set)
     _latest_payloads: dict[UUID, bytes] = field(default_factory=dict)
     _pending_payloads: dict[UUID, bytes] = field(default_factory=dict)
-    _has_pending: asyncio.Event = field(default_factory=asyncio.Event)
+    _is_ready: asyncio.Event = field(default_factory=asyncio.Event)
+    _is_closed: bool = False
 
     def publish_message(self, message: StreamMessage) -> None:
         """Queue `message` unless it equals the previous message with the same key."""
         if self._latest_payloads.get(message.key) != message.payload:
             self._latest_payloads[message.key] = message.payload
             self._pending_payloads[message.key] = message.payload
-            self._has_pending.set()
+            self._is_ready.set()
 
-    async def receive_payload(self) -> bytes:
-        """Wait for queued messages and return them as one chunk."""
-        await self._has_pending.wait()
-        self._has_pending.clear()
+    def close(self) -> None:
+        self._is_closed = True
+        self._is_ready.set()
+
+    async def receive_payload(self) -> bytes | None:
+        """Wait for queued messages and return them as one chunk, or None after `close`."""
+        await self._is_ready.wait()
+        if self._is_closed:
+            return None
+        self._is_ready.clear()
         payload = b"".join(self._pending_payloads.values())
         self._pending_payloads.clear()
         return payload

@@ -1,0 +1,55 @@
+"""The user's challenge day, which runs until the local midnight that was due when it started."""
+
+from dataclasses import asdict
+from datetime import UTC, date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.challenges.models import Challenge, ChallengeDay, CountedAction
+from hereabouts.challenges.templates import get_templates
+from hereabouts.core.time import convert_to_zone, get_current_time
+from hereabouts.users.models import User
+
+ONE_DAY = timedelta(days=1)
+
+
+async def ensure_current_day(session: AsyncSession, user: User) -> ChallengeDay:
+    """Return the user's current day, starting the next one if the stored day has ended."""
+    now = get_current_time()
+    day = await session.get(ChallengeDay, user.id)
+    if day and now < day.ends_at:
+        return day
+
+    active_date = convert_to_zone(now, user.time_zone).date()
+    if day:
+        # After a move west, the local date can still be that of the day that has ended.
+        active_date = max(active_date, day.active_date + ONE_DAY)
+    midnight = datetime.combine(active_date + ONE_DAY, time.min, ZoneInfo(user.time_zone))
+    values = {"active_date": active_date, "ends_at": midnight.astimezone(UTC)}
+    await session.execute(
+        insert(ChallengeDay)
+        .values(user_id=user.id, **values)
+        # The condition keeps a day that a concurrent request has just started.
+        .on_conflict_do_update(
+            index_elements=["user_id"], set_=values, where=ChallengeDay.ends_at <= now
+        )
+    )
+    day = await session.get_one(ChallengeDay, user.id, populate_existing=True)
+
+    await _create_challenges(session, day.active_date)
+    await session.execute(
+        delete(CountedAction).where(
+            CountedAction.user_id == user.id, CountedAction.active_date < day.active_date
+        )
+    )
+    return day
+
+
+async def _create_challenges(session: AsyncSession, active_date: date) -> None:
+    rows = [
+        asdict(template) | {"active_date": active_date} for template in get_templates(active_date)
+    ]
+    await session.execute(insert(Challenge).on_conflict_do_nothing(), rows)
