@@ -9,8 +9,9 @@ from starlette.middleware import Middleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.cors import CORSMiddleware
 
+from hereabouts.account.auth_router import router as auth_router
 from hereabouts.account.router import router as account_router
-from hereabouts.auth.router import router as auth_router
+from hereabouts.auth.providers.registry import IdentityProviders, create_identity_providers
 from hereabouts.challenges.router import router as challenges_router
 from hereabouts.coins.router import router as coins_router
 from hereabouts.core import errors
@@ -92,7 +93,9 @@ def build_middleware(settings: Settings) -> list[Middleware]:
     ]
 
 
-def create_app(settings: Settings | None = None) -> FastAPI:
+def create_app(
+    settings: Settings | None = None, identity_providers: IdentityProviders | None = None
+) -> FastAPI:
     settings = settings or Settings()
     configure_logging(settings.log_level)
 
@@ -113,6 +116,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     )
     app.state.session_factory = create_session_factory(app.state.engine)
     app.state.rate_limiter = RateLimiter(settings)
+    app.state.identity_providers = identity_providers or create_identity_providers(settings)
 
     register_error_handlers(app)
     for router in ROUTERS:

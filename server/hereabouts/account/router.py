@@ -1,3 +1,39 @@
 from fastapi import APIRouter
 
+from hereabouts.account import profile
+from hereabouts.account.errors import ModeratorCannotOrganizeError
+from hereabouts.account.schemas import PushTokenRequest, UserAccount, UserUpdate
+from hereabouts.auth.dependencies import CurrentUser
+from hereabouts.core.dependencies import DatabaseSession
+from hereabouts.core.errors import declare_errors
+
 router = APIRouter(tags=["Account"])
+
+
+@router.get("/me")
+async def get_current_user(user: CurrentUser) -> UserAccount:
+    return profile.build_user_account(user)
+
+
+@router.patch("/me")
+async def update_current_user(
+    changes: UserUpdate, session: DatabaseSession, user: CurrentUser
+) -> UserAccount:
+    user = await profile.update_profile(session, user.id, changes)
+    await session.commit()
+    return profile.build_user_account(user)
+
+
+@router.post("/me/organizer-role", responses=declare_errors(ModeratorCannotOrganizeError))
+async def acquire_organizer_role(session: DatabaseSession, user: CurrentUser) -> UserAccount:
+    user = await profile.grant_organizer_role(session, user.id)
+    await session.commit()
+    return profile.build_user_account(user)
+
+
+@router.put("/me/push-token", status_code=204)
+async def set_push_token(
+    body: PushTokenRequest, session: DatabaseSession, user: CurrentUser
+) -> None:
+    await profile.assign_push_token(session, user, body.push_token)
+    await session.commit()

@@ -1,0 +1,14 @@
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.users.models import User
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> User:
+    """Lock the user row until the transaction ends, and return its current values."""
+    # `populate_existing` overwrites pending changes, which `get_one` does not flush.
+    await session.flush()
+    return await session.get_one(
+        User, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
