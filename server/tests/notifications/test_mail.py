@@ -63,7 +63,9 @@ def create_mail(session, create_user):
 
 
 def get_content(message, subtype):
-    return next(part for part in message.walk() if part.get_content_subtype() == subtype).get_content()
+    return next(
+        part for part in message.walk() if part.get_content_subtype() == subtype
+    ).get_content()
 
 
 @pytest.mark.parametrize(
