@@ -8,11 +8,10 @@ export async function fetchReviews(organizerId, {cursor, signal}) {
   return data;
 }
 
-export async function fetchReviewableEvents(organizerId) {
-  const {data} = await apiClient.get(
-    `/organizers/${organizerId}/reviewable-events`,
-  );
-  return data.items;
+/** Resolves `{reviews, reviewableEvents}` of the signed-in user. */
+export async function fetchOwnReviews(organizerId) {
+  const {data} = await apiClient.get(`/organizers/${organizerId}/own-reviews`);
+  return data;
 }
 
 export async function createReview({eventId, rating, text}) {

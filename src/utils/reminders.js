@@ -2,6 +2,7 @@ import {HOUR_MS} from './time';
 
 // Android keeps 50 trigger notifications per app, and iOS 64.
 const MAX_REMINDER_COUNT = 50;
+const REMINDER_ID_PREFIX = 'reminder:';
 
 function buildReminder(event, reminderTime) {
   const timestamp = Date.parse(reminderTime);
@@ -9,7 +10,7 @@ function buildReminder(event, reminderTime) {
     (Date.parse(event.startAt) - timestamp) / HOUR_MS,
   );
   return {
-    id: `reminder:${event.id}:${hourCount}`,
+    id: `${REMINDER_ID_PREFIX}${event.id}:${hourCount}`,
     type: 'reminder',
     target: 'event_detail',
     refId: event.id,
@@ -28,4 +29,9 @@ export function buildReminders(events, now) {
     .filter(reminder => reminder.timestamp > now)
     .sort((first, second) => first.timestamp - second.timestamp)
     .slice(0, MAX_REMINDER_COUNT);
+}
+
+/** A local reminder has no row on the server under its id. */
+export function isLocalReminder(notification) {
+  return notification.id.startsWith(REMINDER_ID_PREFIX);
 }

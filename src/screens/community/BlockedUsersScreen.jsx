@@ -1,0 +1,31 @@
+import {
+  EmptyState,
+  Header,
+  ListSkeleton,
+  PagedList,
+  Screen,
+} from '../../components/ui';
+import {useBlockedUsers} from '../../hooks/useCommunity';
+import {BlockedUserRow} from './BlockedUserRow';
+
+export function BlockedUsersScreen({navigation}) {
+  const query = useBlockedUsers();
+
+  return (
+    <Screen>
+      <Header title="Blocked people" onBack={navigation.goBack} />
+      <PagedList
+        query={query}
+        skeleton={<ListSkeleton imageSize={52} />}
+        renderItem={({item}) => <BlockedUserRow key={item.id} user={item} />}
+        emptyState={
+          <EmptyState
+            illustration="shield"
+            title="No one is blocked"
+            message="Block someone from their profile or review to stop seeing their events and reviews."
+          />
+        }
+      />
+    </Screen>
+  );
+}

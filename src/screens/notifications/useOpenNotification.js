@@ -1,0 +1,44 @@
+import {useCallback} from 'react';
+import {useMarkRead} from '../../hooks/useNotifications';
+import {useOrganizerMode} from '../../hooks/useOrganizerMode';
+import {navigationRef} from '../../navigation/navigationRef';
+import {isLocalReminder} from '../../utils/reminders';
+
+function navigateToTarget({target, refId}) {
+  switch (target) {
+    case 'event_detail':
+      return navigationRef.navigate('EventDetail', {eventId: refId});
+    case 'event_manage':
+      return navigationRef.navigate('EventManage', {eventId: refId});
+    case 'my_entries':
+      return navigationRef.navigate(
+        'Tabs',
+        {screen: 'Rewards', params: {segment: 'entries'}},
+        {pop: true},
+      );
+    default:
+      return navigationRef.navigate('Notifications');
+  }
+}
+
+/** Return a function that marks a notification as read and opens its target. */
+export function useOpenNotification() {
+  const {mutate: markRead} = useMarkRead();
+  const {setOrganizerMode} = useOrganizerMode();
+
+  return useCallback(
+    notification => {
+      if (!notification.readAt && !isLocalReminder(notification)) {
+        markRead(notification.id);
+      }
+      if (notification.target === 'my_entries') {
+        // Rewards is a participant tab, which must exist before it is opened.
+        setOrganizerMode(false);
+        requestAnimationFrame(() => navigateToTarget(notification));
+      } else {
+        navigateToTarget(notification);
+      }
+    },
+    [markRead, setOrganizerMode],
+  );
+}
