@@ -1,5 +1,6 @@
 from collections.abc import Iterable
 from dataclasses import asdict, dataclass
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Select, Uuid, any_, func, literal, select, update
@@ -26,6 +27,7 @@ class NotificationContent:
     body: str
     ref_id: UUID | None = None
     deduplication_key: str | None = None
+    digest_due_at: datetime | None = None
 
 
 async def create_notifications(
