@@ -60,6 +60,7 @@ class Event(Base):
         Index(None, "search_vector", postgresql_using="gin", postgresql_where=text("is_listed")),
         Index(None, "organizer_id", "created_at", "id"),
         Index("ix_events_review_queue", "start_at", "id", postgresql_where="status = 'submitted'"),
+        Index(None, "approved_start_at", postgresql_where=text("approved_start_at IS NOT NULL")),
         Index("ix_events_fan_out", "published_at", postgresql_where=text("is_fan_out_pending")),
     )
 

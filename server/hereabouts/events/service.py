@@ -1,7 +1,8 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from hereabouts.core.public_url import get_public_base_url
 from hereabouts.core.time import get_current_time
@@ -66,3 +67,21 @@ def has_ended(event: Event) -> bool:
 
 def build_share_url(event_id: UUID) -> str:
     return f"{get_public_base_url()}/e/{event_id}"
+
+
+async def add_to_counter(
+    session: AsyncSession, event_id: UUID, counter: InstrumentedAttribute[int], amount: int
+) -> int:
+    """Add `amount` to a column of `EventCounters` and return its new value."""
+    result = await session.scalars(
+        update(EventCounters)
+        .where(EventCounters.event_id == event_id)
+        .values({counter: counter + amount})
+        .returning(counter)
+    )
+    return result.one()
+
+
+async def get_published_event(session: AsyncSession, event_id: UUID) -> Event:
+    """Load an event that has been published, whatever its status is now."""
+    return await get_visible_event(session, event_id, viewer=None)

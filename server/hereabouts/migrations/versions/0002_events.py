@@ -118,6 +118,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
     )
     op.create_index(
+        op.f("ix_events_approved_start_at"),
+        "events",
+        ["approved_start_at"],
+        postgresql_where=sa.text("approved_start_at IS NOT NULL"),
+    )
+    op.create_index(
         "ix_events_fan_out",
         "events",
         ["published_at"],

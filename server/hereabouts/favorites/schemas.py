@@ -1,0 +1,6 @@
+from hereabouts.core.schemas import Schema
+
+
+class FavoriteState(Schema):
+    is_favorite: bool
+    favorite_count: int
