@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.account.errors import ModeratorCannotOrganizeError
 from hereabouts.account.schemas import NotifyPrefs, NotifyPrefsUpdate, UserAccount, UserUpdate
+from hereabouts.coins.service import award_profile_completion
 from hereabouts.core.errors import InvalidFieldsError
 from hereabouts.media.service import resolve_media_keys
 from hereabouts.media.sizes import MediaSize
@@ -59,6 +60,8 @@ async def update_profile(session: AsyncSession, user_id: UUID, changes: UserUpda
         _apply_notify_prefs(user, changes.notify_prefs)
 
     user.profile_complete = bool(user.photo_key and user.bio and user.categories)
+    if user.profile_complete:
+        await award_profile_completion(session, user)
     return user
 
 
