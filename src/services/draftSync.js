@@ -18,7 +18,7 @@ export class DraftConflictError extends ApiError {
   constructor(serverEvent) {
     super({
       code: 'version_conflict',
-      message: 'This event was changed elsewhere. Choose which to keep.',
+      message: 'This event was changed elsewhere. Check it before saving.',
       status: 409,
     });
     this.serverEvent = serverEvent;
