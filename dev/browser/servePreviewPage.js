@@ -27,10 +27,7 @@ function renderPreviewPage() {
     .replace('PREVIEW_SETTINGS', JSON.stringify(previewSettings));
 }
 
-/**
- * Answers every page request, not only /preview, because React Navigation
- * writes the current route to the address bar and a reload requests that path.
- */
+/** Answers any page request, so that a path such as /e/{id} is a deep link. */
 function servePreviewPage(request, response, next) {
   if (!request.headers.accept?.includes('text/html')) {
     next();
