@@ -18,7 +18,7 @@ export function buildFixture(schemaName, overrides) {
 }
 
 export function buildUser(overrides) {
-  return buildFixture('CurrentUser', {
+  return buildFixture('UserAccount', {
     displayName: 'Maya Chen',
     role: 'participant',
     timeZone: 'America/Chicago',
