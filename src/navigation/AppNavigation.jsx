@@ -6,6 +6,8 @@ import {usePreference} from '../context/PreferencesContext';
 import {useTheme} from '../context/ThemeContext';
 import {useAppOpenReport} from '../hooks/useAppOpenReport';
 import {useResumeAfterSignIn} from '../hooks/useRequireSignIn';
+import {DraftSync} from '../screens/editor/DraftSync';
+import {NotificationListener} from '../screens/notifications/NotificationListener';
 import {navigationRef} from './navigationRef';
 import {RootStack} from './RootStack';
 import {useDeepLinks} from './useDeepLinks';
@@ -43,6 +45,12 @@ export function AppNavigation({initialState}) {
           isSignedIn={isSignedIn}
           needsOnboarding={needsOnboarding}
         />
+        {isSignedIn && isNavigatorReady && (
+          <>
+            <NotificationListener />
+            <DraftSync />
+          </>
+        )}
       </PortalProvider>
     </NavigationContainer>
   );

@@ -11,18 +11,12 @@ const Stack = createNativeStackNavigator();
 const SLIDE_UP = {animation: 'slide_from_bottom'};
 const SLIDE_UP_SCREENS = ['EventEditor', 'PhotoEditor', 'WriteReview'];
 
-// A screen for another event or organizer is pushed, never reused.
-function getScreenId({params}) {
-  return params?.eventId ?? params?.organizerId ?? params?.drawId;
-}
-
 function renderScreens(screens) {
   return Object.entries(screens).map(([name, component]) => (
     <Stack.Screen
       key={name}
       name={name}
       component={component}
-      getId={getScreenId}
       options={SLIDE_UP_SCREENS.includes(name) ? SLIDE_UP : undefined}
     />
   ));

@@ -1,3 +1,4 @@
+import {StackActions} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {Linking} from 'react-native';
 import {usePreference} from '../context/PreferencesContext';
@@ -22,7 +23,7 @@ export function useDeepLinks({isNavigatorReady, hasEntered}) {
       return;
     }
     if (hasEntered) {
-      navigationRef.navigate(route.name, route.params);
+      navigationRef.dispatch(StackActions.push(route.name, route.params));
       setRoute(null);
     } else {
       setIsGuest(true);

@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import Toast from 'react-native-toast-message';
 import {useTheme} from '../../context/ThemeContext';
 import {useBarOffset} from '../../hooks/useBottomInset';
@@ -31,12 +32,15 @@ const TOAST_CONFIG = Object.fromEntries(
 
 /** Displays what showToast sends, above the tab bar or a BottomBar. */
 export function ToastHost() {
-  const barOffset = useBarOffset();
+  const barsHeight = useBarOffset() + sizes.tabBar;
+  const keyboardHeight = useKeyboardState(state => state.height);
+  // The library's own keyboard avoidance works on iOS only.
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={barOffset + sizes.tabBar + spacing.lg}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(barsHeight, keyboardHeight) + spacing.lg}
     />
   );
 }
