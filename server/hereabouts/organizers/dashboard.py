@@ -1,0 +1,136 @@
+from uuid import UUID
+
+from sqlalchemy import ARRAY, DateTime, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.local_time import get_local_time
+from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.time import convert_to_zone, get_current_time
+from hereabouts.draws.models import Draw
+from hereabouts.events.models import Event, EventCounters, EventStatus
+from hereabouts.events.ownership import build_ended_condition, build_start_order
+from hereabouts.events.public_values import PUBLIC_END_AT
+from hereabouts.media.posters import get_default_poster_key
+from hereabouts.media.sizes import MediaSize
+from hereabouts.media.urls import build_media_url
+from hereabouts.organizers.schemas import DailyJoins, Dashboard, DashboardTotals, EventPerformance
+from hereabouts.participations.models import Participation, ParticipationStatus
+from hereabouts.users.models import User
+from hereabouts.users.rating import compute_average_rating
+
+CHART_DAY_COUNT = 14
+
+IS_OWN_EVENT = Event.organizer_id == bindparam("organizer_id")
+SELECT_TOTALS = (
+    select(
+        func.count().filter(Event.status == EventStatus.PUBLISHED).label("published_count"),
+        *(
+            func.coalesce(func.sum(counter), 0).label(counter.key)
+            for counter in (
+                EventCounters.join_count,
+                EventCounters.favorite_count,
+                EventCounters.view_count,
+            )
+        ),
+    )
+    .join_from(Event, EventCounters)
+    .where(IS_OWN_EVENT)
+)
+# width_bucket numbers the days from 1. Python computes their starts, which DST makes uneven.
+DAY_NUMBER = func.width_bucket(
+    Participation.joined_at, bindparam("day_starts", type_=ARRAY(DateTime(timezone=True)))
+).label("day_number")
+SELECT_JOINS_BY_DAY = (
+    select(DAY_NUMBER, func.count())
+    .join_from(Participation, Event)
+    .where(
+        IS_OWN_EVENT,
+        bindparam("period_start") <= PUBLIC_END_AT,
+        Participation.status == ParticipationStatus.JOINED,
+        Participation.joined_at >= bindparam("period_start"),
+    )
+    .group_by(DAY_NUMBER)
+)
+SELECT_EVENT_PERFORMANCE = (
+    select(
+        *(Event.id, Event.title, Event.start_at, Event.time_zone),
+        *(Event.category_id, Event.image_keys[1].label("image_key")),
+        *(EventCounters.view_count, EventCounters.favorite_count, EventCounters.join_count),
+        Draw.total_entries,
+    )
+    .join_from(Event, EventCounters)
+    .outerjoin(Draw)
+    .where(Event.published_at.is_not(None))
+)
+
+
+async def load_totals(session: AsyncSession, organizer: User) -> DashboardTotals:
+    result = await session.execute(SELECT_TOTALS, {"organizer_id": organizer.id})
+    return DashboardTotals(
+        **result.one()._asdict(),
+        follower_count=organizer.follower_count,
+        rating=compute_average_rating(organizer.rating_sum, organizer.review_count),
+    )
+
+
+async def load_daily_joins(
+    session: AsyncSession, organizer: User, day_count: int
+) -> list[DailyJoins]:
+    """Count the current participants by the organizer's local day of joining, through today."""
+    day_starts = [
+        get_local_time(organizer.time_zone, day_offset=offset) for offset in range(1 - day_count, 1)
+    ]
+    result = await session.execute(
+        SELECT_JOINS_BY_DAY,
+        {"organizer_id": organizer.id, "day_starts": day_starts, "period_start": day_starts[0]},
+    )
+    counts = dict(result.all())
+    return [
+        DailyJoins(date=day_start.date(), join_count=counts.get(day_number, 0))
+        for day_number, day_start in enumerate(day_starts, start=1)
+    ]
+
+
+def compute_change_percent(previous: list[DailyJoins], current: list[DailyJoins]) -> int | None:
+    previous_count = sum(day.join_count for day in previous)
+    current_count = sum(day.join_count for day in current)
+    return round(100 * (current_count / previous_count - 1)) if previous_count else None
+
+
+async def list_event_performance(
+    session: AsyncSession, organizer_id: UUID, page: PageRequest
+) -> Page[EventPerformance]:
+    now = get_current_time()
+    row_page = await fetch_page(
+        session,
+        SELECT_EVENT_PERFORMANCE.where(Event.organizer_id == organizer_id),
+        page,
+        sort_key=(build_ended_condition(now), build_start_order(now), Event.id),
+    )
+    items = [
+        EventPerformance(
+            id=row.id,
+            title=row.title,
+            start_at=convert_to_zone(row.start_at, row.time_zone),
+            thumbnail_url=build_media_url(
+                row.image_key or get_default_poster_key(row.category_id), MediaSize.THUMBNAIL
+            ),
+            view_count=row.view_count,
+            favorite_count=row.favorite_count,
+            join_count=row.join_count,
+            draw_entry_count=row.total_entries,
+        )
+        for row in row_page.rows
+    ]
+    return Page(items=items, next_cursor=row_page.next_cursor)
+
+
+async def load_dashboard(session: AsyncSession, organizer: User, page: PageRequest) -> Dashboard:
+    days = await load_daily_joins(session, organizer, 2 * CHART_DAY_COUNT)
+    previous_days, current_days = days[:CHART_DAY_COUNT], days[CHART_DAY_COUNT:]
+    return Dashboard(
+        totals=await load_totals(session, organizer),
+        daily_joins=current_days,
+        join_change_percent=compute_change_percent(previous_days, current_days),
+        events=await list_event_performance(session, organizer.id, page),
+    )
