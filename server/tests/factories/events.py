@@ -7,6 +7,7 @@ from sqlalchemy import update
 from hereabouts.core.categories import CategoryId
 from hereabouts.core.time import get_current_time
 from hereabouts.events.models import Event, EventCounters, EventStatus
+from hereabouts.events.public_values import get_latest_values, store_approved_values
 from hereabouts.favorites.models import Favorite
 from hereabouts.participations.models import Participation, ParticipationStatus, WaitlistEntry
 
@@ -81,5 +82,31 @@ def create_favorite(save_counted_row):
     async def create(user, event, **values):
         row = Favorite(user_id=user.id, event_id=event.id, **values)
         return await save_counted_row(row, EventCounters.favorite_count)
+
+    return create
+
+
+@pytest.fixture
+def create_event_in(create_event):
+    """Create a two-hour event that starts `hours` from now; a negative number is in the past."""
+
+    async def create(hours, **values):
+        return await create_event(start_at=get_current_time() + timedelta(hours=hours), **values)
+
+    return create
+
+
+@pytest.fixture
+def create_edited_event(session_factory, create_event):
+    """Create a published event, and apply `changes` that await approval."""
+
+    async def create(changes, status=EventStatus.SUBMITTED, **values):
+        event = await create_event(**values)
+        async with session_factory.begin() as session:
+            session.add(event)
+            store_approved_values(event, get_latest_values(event))
+            for name, value in (changes | {"status": status, "is_listed": False}).items():
+                setattr(event, name, value)
+        return event
 
     return create

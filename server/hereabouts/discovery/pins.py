@@ -1,0 +1,52 @@
+from sqlalchemy import Double, Subquery, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.errors import InvalidFieldsError
+from hereabouts.core.time import convert_to_zone
+from hereabouts.discovery import cards, listed_events
+from hereabouts.discovery.grid import Bounds, count_cells, list_cells
+from hereabouts.discovery.queries import ViewportQuery
+from hereabouts.discovery.schemas import EventPin, EventPinList
+from hereabouts.events.models import Event
+from hereabouts.users.models import User
+
+MAX_PIN_COUNT = 500
+# A wider view holds so many events that reading all of them in start order finds 500 sooner.
+MAX_GRID_CELL_COUNT = 1000
+
+WEST = bindparam("west", type_=Double)
+EAST = bindparam("east", type_=Double)
+# The filters bound the longitude unless the view crosses the antimeridian.
+IS_IN_VIEW = (*listed_events.MATCHES_FILTERS, (Event.lng >= WEST) | (Event.lng <= EAST))
+
+
+def select_pins(page: Subquery) -> cards.AnySelect:
+    columns = (getattr(Event, name) for name in EventPin.model_fields)
+    return select(*columns).join(page, page.c.id == Event.id).order_by(*page.c)
+
+
+SELECT_PINS_BY_CELL = select_pins(listed_events.scan_grid(*IS_IN_VIEW))
+SELECT_PINS_BY_START = select_pins(listed_events.select_first_events(*IS_IN_VIEW).subquery())
+
+
+async def list_pins(
+    session: AsyncSession, query: ViewportQuery, viewer: User | None
+) -> EventPinList:
+    if query.south > query.north:
+        raise InvalidFieldsError({"south": "South must not be greater than north."})
+
+    bounds = Bounds(query.west, query.south, query.east, query.north)
+    parameters = listed_events.build_filter_parameters(query, bounds, viewer)
+    parameters |= {"west": query.west, "east": query.east, "row_limit": MAX_PIN_COUNT + 1}
+    if count_cells(bounds) <= MAX_GRID_CELL_COUNT:
+        parameters["cells"] = list_cells(bounds)
+        rows = await cards.fetch_rows(session, SELECT_PINS_BY_CELL, parameters)
+    else:
+        rows = await cards.fetch_rows(session, SELECT_PINS_BY_START, parameters)
+
+    for row in rows:
+        row["start_at"] = convert_to_zone(row["start_at"], row["time_zone"])
+        row["end_at"] = convert_to_zone(row["end_at"], row["time_zone"])
+    return EventPinList.model_validate(
+        {"items": rows[:MAX_PIN_COUNT], "is_truncated": len(rows) > MAX_PIN_COUNT}
+    )

@@ -1,0 +1,90 @@
+"""Word-prefix search of nearby events, by their text and their organizer's name.
+
+A common word fills a page from the first events of the feed. A rare word does not, but then has
+few entries in the text indexes. Each method is slow where the other is fast.
+"""
+
+from functools import cache
+from typing import Any
+
+from sqlalchemy import (
+    ColumnElement,
+    ScalarSelect,
+    SQLColumnExpression,
+    Text,
+    bindparam,
+    cast,
+    func,
+    select,
+    union,
+)
+from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.discovery import cards, listed_events
+from hereabouts.discovery.queries import FeedQuery
+from hereabouts.events.models import Event
+from hereabouts.users.models import User, UserRole
+
+FEED_SCAN_LIMIT = 300
+
+
+def build_prefix_query(operator: str) -> ScalarSelect[str]:
+    """Join the words of `search_text`, which hold only letters and digits, into a tsquery.
+
+    The result is NULL, and so matches nothing, when the text has no words.
+    """
+    words = cast(func.build_search_vector(bindparam("search_text", type_=Text)), Text)
+    query_text = func.replace(func.nullif(words, ""), " ", f":* {operator} ", type_=Text) + ":*"
+    return select(cast(query_text, TSQUERY)).scalar_subquery()
+
+
+def build_match(vector: SQLColumnExpression[str], operator: str) -> ColumnElement[bool]:
+    return vector.bool_op("@@")(build_prefix_query(operator))
+
+
+MATCHES_ALL_WORDS = build_match(Event.search_vector.concat(User.search_vector), "&")
+
+
+@cache
+def select_matches_from_feed(exclude_interacted: bool) -> cards.AnySelect:
+    conditions = listed_events.list_nearby_conditions(exclude_interacted)
+    feed = listed_events.scan_grid(
+        *conditions, listed_events.IS_AFTER_CURSOR, limit=FEED_SCAN_LIMIT
+    )
+    page = (
+        select(feed)
+        .join(Event, Event.id == feed.c.id)
+        .join(User)
+        .where(MATCHES_ALL_WORDS)
+        .order_by(*feed.c)
+        .limit(cards.ROW_LIMIT)
+    )
+    return listed_events.select_nearby_cards(page.subquery())
+
+
+@cache
+def select_matches_from_indexes(exclude_interacted: bool) -> cards.AnySelect:
+    nearby_events = select(Event.start_at, Event.id).where(
+        *listed_events.list_nearby_conditions(exclude_interacted), listed_events.IS_AFTER_CURSOR
+    )
+    matches = union(
+        nearby_events.where(build_match(Event.search_vector, "&")),
+        nearby_events.join(User).where(
+            User.role == UserRole.ORGANIZER, build_match(User.search_vector, "|"), MATCHES_ALL_WORDS
+        ),
+    ).subquery()
+    page = select(matches).order_by(*matches.c).limit(cards.ROW_LIMIT)
+    return listed_events.select_nearby_cards(page.subquery())
+
+
+async def fetch_search_rows(
+    session: AsyncSession, query: FeedQuery, feed_parameters: cards.Parameters
+) -> list[dict[str, Any]]:
+    parameters = feed_parameters | {"search_text": query.q}
+    statement = select_matches_from_feed(query.exclude_interacted)
+    rows = await cards.fetch_rows(session, statement, parameters)
+    if len(rows) > query.limit:
+        return rows
+    statement = select_matches_from_indexes(query.exclude_interacted)
+    return await cards.fetch_rows(session, statement, parameters)
