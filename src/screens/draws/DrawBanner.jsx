@@ -1,0 +1,53 @@
+import {StyleSheet, View} from 'react-native';
+import {Button, Card, Illustration, Row, Text} from '../../components/ui';
+import {useCountUp} from '../../hooks/useCountUp';
+import {useNow} from '../../hooks/useNow';
+import {spacing} from '../../theme';
+import {
+  formatCoins,
+  formatDrawStatus,
+  formatEntries,
+  getDrawStatus,
+} from '../../utils/draws';
+import {joinDetails} from '../../utils/format';
+
+/** `action` is the props of the Button at the end, if there is one. */
+export function DrawBanner({draw, entryCount, action}) {
+  const now = useNow();
+  const totalEntries = useCountUp(draw.totalEntries);
+  const isOpen = getDrawStatus(draw, now) === 'open';
+
+  return (
+    <Card background="accentBackground" style={styles.card}>
+      <Row>
+        <Illustration name="gift" size={44} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">
+            {isOpen ? 'Win: ' : 'Prize: '}
+            {draw.prize}
+          </Text>
+          {isOpen && (
+            <Text variant="caption" color="accentText">
+              {joinDetails(
+                `${formatCoins(draw.entryCost)} each`,
+                entryCount > 0 && `you have ${entryCount}`,
+              )}
+            </Text>
+          )}
+          <Text variant="caption" color="accentText" isTabular>
+            {joinDetails(
+              formatEntries(totalEntries),
+              formatDrawStatus(draw, now).toLowerCase(),
+            )}
+          </Text>
+        </View>
+        {action && <Button variant="accent" isSmall {...action} />}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: spacing.md},
+  texts: {flex: 1},
+});

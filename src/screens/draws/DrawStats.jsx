@@ -1,0 +1,42 @@
+import {StyleSheet} from 'react-native';
+import {Row, Stat} from '../../components/ui';
+import {useTheme} from '../../context/ThemeContext';
+import {useCountUp} from '../../hooks/useCountUp';
+import {radii, spacing} from '../../theme';
+import {formatNumber, formatOdds} from '../../utils/draws';
+
+/** The viewer's entries and odds, around the live total. The organizer sees the draw's figures. */
+export function DrawStats({draw, style}) {
+  const {colors} = useTheme();
+  const total = formatNumber(useCountUp(draw.totalEntries));
+
+  return (
+    <Row
+      gap={0}
+      style={[styles.row, {backgroundColor: colors.background}, style]}>
+      {draw.management ? (
+        <>
+          <Stat value={total} label="Entries" />
+          <Stat
+            value={formatNumber(draw.management.entrantCount)}
+            label="People"
+          />
+        </>
+      ) : (
+        <>
+          <Stat value={draw.viewer.entryCount} label="Your entries" />
+          <Stat value={total} label="Total, live" />
+          <Stat value={formatOdds(draw)} label="Your odds" />
+        </>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'flex-start',
+    paddingVertical: spacing.sm,
+    borderRadius: radii.field,
+  },
+});

@@ -1,0 +1,68 @@
+import {StyleSheet} from 'react-native';
+import {Card, Divider, Field, Icon, ListRow, Text} from '../../components/ui';
+import {useNow} from '../../hooks/useNow';
+import {useOpenWebPage} from '../../hooks/useOpenWebPage';
+import {spacing} from '../../theme';
+import {formatVenueTime} from '../../utils/eventTime';
+
+export function OfficialRulesCard({
+  draw,
+  needsConsent,
+  isChecked,
+  hasError,
+  onCheckedChange,
+}) {
+  const openWebPage = useOpenWebPage();
+  const deadline = formatVenueTime(draw.closesAt, draw.timeZone, useNow());
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="heading">
+        Official rules
+      </Text>
+      <Text variant="caption" color="textSecondary" style={styles.summary}>
+        Deadline: {deadline}. One entry wins, picked at random, so your odds
+        depend on the total at closing. No purchase is necessary, and you must
+        be 18 or older. The operator of Hereabouts is the sponsor. Apple and
+        Google are not involved in any way.
+      </Text>
+      <Divider />
+      <ListRow
+        role="link"
+        title="Read the full rules"
+        icon="document-text-outline"
+        trailing={<Icon name="open-outline" size={18} color="textSecondary" />}
+        onPress={() => openWebPage('/draw-rules')}
+      />
+      {needsConsent && (
+        <>
+          <Divider />
+          <Field
+            error={hasError && 'Check this box to enter.'}
+            style={hasError && styles.error}>
+            <ListRow
+              role="checkbox"
+              aria-checked={isChecked}
+              title="I’m 18 or older and accept the rules"
+              leading={
+                <Icon
+                  name={isChecked ? 'checkbox' : 'square-outline'}
+                  size={24}
+                  color={hasError ? 'dangerText' : 'primary'}
+                />
+              }
+              trailing={null}
+              onPress={() => onCheckedChange(!isChecked)}
+            />
+          </Field>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingBottom: spacing.xs},
+  summary: {marginTop: spacing.xs, marginBottom: spacing.md},
+  error: {paddingBottom: spacing.sm},
+});
