@@ -1,0 +1,134 @@
+from dataclasses import asdict
+from uuid import UUID
+
+from sqlalchemy import func, literal, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hereabouts.core.categories import CategoryId
+from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.time import convert_to_zone
+from hereabouts.events.errors import EventNotFoundError
+from hereabouts.events.models import Event, EventStatus
+from hereabouts.events.public_values import (
+    ReviewedValues,
+    get_latest_values,
+    get_public_values,
+    has_unapproved_changes,
+)
+from hereabouts.events.service import lock_event
+from hereabouts.follows.service import IS_ACTIVE
+from hereabouts.media.posters import get_default_poster_key
+from hereabouts.media.urls import build_media_urls
+from hereabouts.media.user_summary import build_user_summary
+from hereabouts.moderation.models import ModerationAction, ModerationDecision, TargetType
+from hereabouts.moderation.schemas import QueuedEvent, QueuedEventOrganizer, QueuedEventValues
+from hereabouts.publishing import decisions
+from hereabouts.publishing.errors import VersionConflictError
+from hereabouts.users.models import User
+
+# A generic plan uses the partial index only when the status is a literal in the SQL.
+IS_QUEUED = (Event.status == literal(EventStatus.SUBMITTED.value, literal_execute=True)) & IS_ACTIVE
+SELECT_ORGANIZER_HISTORY = select(
+    User,
+    select(func.count(Event.published_at)).where(Event.organizer_id == User.id).scalar_subquery(),
+    select(func.count())
+    .where(
+        ModerationDecision.target_user_id == User.id,
+        ModerationDecision.action == ModerationAction.REJECT_EVENT,
+    )
+    .scalar_subquery(),
+)
+
+
+def build_values(values: ReviewedValues) -> QueuedEventValues:
+    venue_times = {
+        "start_at": convert_to_zone(values.start_at, values.time_zone),
+        "end_at": convert_to_zone(values.end_at, values.time_zone),
+    }
+    return QueuedEventValues.model_validate(asdict(values) | venue_times)
+
+
+def build_queued_event(event: Event, organizer: QueuedEventOrganizer) -> QueuedEvent:
+    default_poster_key = get_default_poster_key(event.category_id or CategoryId.COMMUNITY)
+    cover = build_media_urls(next(iter(event.image_keys), default_poster_key))
+    is_edit = has_unapproved_changes(event)
+    return QueuedEvent(
+        **dict(build_values(get_latest_values(event))),
+        id=event.id,
+        version=event.version,
+        cover_url=cover.card_url,
+        thumbnail_url=cover.thumbnail_url,
+        submitted_at=event.submitted_at,
+        organizer=organizer,
+        approved_values=build_values(get_public_values(event)) if is_edit else None,
+    )
+
+
+async def load_organizers(
+    session: AsyncSession, organizer_ids: set[UUID]
+) -> dict[UUID, QueuedEventOrganizer]:
+    rows = await session.execute(SELECT_ORGANIZER_HISTORY.where(User.id.in_(organizer_ids)))
+    return {
+        organizer.id: QueuedEventOrganizer(
+            **dict(build_user_summary(organizer)),
+            published_count=published_count,
+            rejected_count=rejected_count,
+        )
+        for organizer, published_count, rejected_count in rows
+    }
+
+
+async def list_queued_events(session: AsyncSession, page: PageRequest) -> Page[QueuedEvent]:
+    result = await fetch_page(
+        session,
+        select(Event).join(User).where(IS_QUEUED),
+        page,
+        sort_key=(Event.start_at, Event.id),
+    )
+    events = [event for (event,) in result.rows]
+    organizers = await load_organizers(session, {event.organizer_id for event in events})
+    items = [build_queued_event(event, organizers[event.organizer_id]) for event in events]
+    return Page(items=items, next_cursor=result.next_cursor)
+
+
+async def count_queued_events(session: AsyncSession) -> int:
+    result = await session.execute(select(func.count(Event.id)).join(User).where(IS_QUEUED))
+    return result.scalar_one()
+
+
+async def lock_event_version(session: AsyncSession, event_id: UUID, version: int) -> Event:
+    event = await lock_event(session, event_id)
+    if event.submitted_at is None:
+        raise EventNotFoundError
+    if event.version != version:
+        raise VersionConflictError
+    return event
+
+
+def build_decision(
+    moderator: User, action: ModerationAction, event: Event, reason: str = ""
+) -> ModerationDecision:
+    return ModerationDecision(
+        moderator_id=moderator.id,
+        action=action,
+        target_type=TargetType.EVENT,
+        target_id=event.id,
+        target_user_id=event.organizer_id,
+        reason=reason,
+    )
+
+
+async def approve_event(
+    session: AsyncSession, moderator: User, event_id: UUID, version: int
+) -> None:
+    event = await lock_event_version(session, event_id, version)
+    await decisions.approve_event(session, event)
+    session.add(build_decision(moderator, ModerationAction.APPROVE_EVENT, event))
+
+
+async def reject_event(
+    session: AsyncSession, moderator: User, event_id: UUID, version: int, reason: str
+) -> None:
+    event = await lock_event_version(session, event_id, version)
+    await decisions.reject_event(session, event, reason)
+    session.add(build_decision(moderator, ModerationAction.REJECT_EVENT, event, reason))

@@ -1,0 +1,10 @@
+from hereabouts.follows.schemas import OrganizerSummary
+from hereabouts.users.schemas import SocialLink
+
+
+class OrganizerProfile(OrganizerSummary):
+    bio: str | None
+    social_links: list[SocialLink]
+    follower_count: int
+    is_following: bool
+    is_blocked: bool
