@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.database import create_database_engine, create_session_factory
 from hereabouts.core.settings import DatabaseSettings
+from hereabouts.maintenance.reconciliation import find_discrepancies
 from hereabouts.migrations.commands import upgrade_database
 from hereabouts.moderation import roles
 
@@ -46,6 +47,20 @@ def migrate_database() -> None:
     """Apply all database migrations."""
     upgrade_database(get_database_url())
     click.echo("The database schema is up to date.")
+
+
+@main.command("reconcile")
+def reconcile_totals() -> None:
+    """Compare stored totals with their rows. Exits with 1 if any differs."""
+    discrepancies = run_transaction(find_discrepancies)
+    for discrepancy in discrepancies:
+        click.echo(
+            f"{discrepancy.check_name} {discrepancy.row_id}: "
+            f"stored {discrepancy.stored_value}, expected {discrepancy.expected_value}"
+        )
+    if discrepancies:
+        raise SystemExit(1)
+    click.echo("No discrepancies.")
 
 
 @main.group("moderator")

@@ -1,17 +1,14 @@
-from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from hereabouts.auth.dependencies import CurrentUser
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import declare_errors
 from hereabouts.core.pagination import Page, PageQuery
+from hereabouts.core.path import PathId
 from hereabouts.follows import service
 from hereabouts.follows.errors import OrganizerBlockedError, OrganizerNotFoundError, SelfFollowError
-from hereabouts.follows.schemas import OrganizerSummary, FollowState
-
-PathId = Annotated[UUID, Path(alias="id")]
+from hereabouts.follows.schemas import FollowState, OrganizerSummary
 
 router = APIRouter(tags=["Follows"])
 

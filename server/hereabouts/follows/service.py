@@ -7,7 +7,7 @@ from hereabouts.core.errors import UnauthorizedError
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.follows.errors import OrganizerBlockedError, OrganizerNotFoundError, SelfFollowError
 from hereabouts.follows.models import Follow
-from hereabouts.follows.schemas import OrganizerSummary, FollowState
+from hereabouts.follows.schemas import FollowState, OrganizerSummary
 from hereabouts.media.user_summary import build_user_summary
 from hereabouts.users.models import Block, User, UserRole
 from hereabouts.users.rating import compute_average_rating

@@ -1,19 +1,17 @@
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Query, status
+from fastapi import APIRouter, Depends, Query, status
 
 from hereabouts.auth.dependencies import ModeratorUser, get_moderator_user
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import ForbiddenError, declare_errors
 from hereabouts.core.pagination import Page, PageQuery
+from hereabouts.core.path import PathId
 from hereabouts.events.errors import EventNotFoundError
 from hereabouts.moderation import decisions, errors, event_queue, history, reports, schemas
 from hereabouts.publishing.errors import VersionConflictError
 from hereabouts.publishing.state_machine import TRANSITION_ERRORS
 from hereabouts.reviews.errors import ReviewNotFoundError
-
-PathId = Annotated[UUID, Path(alias="id")]
 
 EVENT_DECISION_ERRORS = declare_errors(EventNotFoundError, VersionConflictError, *TRANSITION_ERRORS)
 ACTION_ERRORS = (

@@ -39,7 +39,9 @@ async def lock_account(session: AsyncSession, account: str) -> User:
 async def grant_moderator_role(session: AsyncSession, account: str) -> User:
     user = await lock_account(session, account)
     if user.role == UserRole.ORGANIZER:
-        raise RoleChangeError(f"User {user.id} is an organizer, who could approve their own events.")
+        raise RoleChangeError(
+            f"User {user.id} is an organizer, who could approve their own events."
+        )
     if user.suspended_at is not None:
         raise RoleChangeError(f"User {user.id} is suspended.")
     user.role = UserRole.MODERATOR

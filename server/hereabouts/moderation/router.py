@@ -1,20 +1,17 @@
 """Reporting and blocking, which any signed-in user can do."""
 
-from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Path, status
+from fastapi import APIRouter, status
 
 from hereabouts.auth.dependencies import CurrentUser, limit_rate
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import declare_errors
 from hereabouts.core.pagination import Page, PageQuery
+from hereabouts.core.path import PathId
 from hereabouts.core.rate_limits import REPORT_RATE_LIMIT
 from hereabouts.moderation import blocks, errors, reports
 from hereabouts.moderation.moderator_router import router as moderator_router
 from hereabouts.moderation.schemas import BlockedUser, ReportInput
-
-PathId = Annotated[UUID, Path(alias="id")]
 
 router = APIRouter(tags=["Moderation"])
 router.include_router(moderator_router)

@@ -95,7 +95,9 @@ async def load_profile_targets(session: AsyncSession, ids: list[UUID]) -> dict[U
             author_id=user.id,
             content=TargetContent(
                 title=user.display_name,
-                text="\n".join([user.bio or "", *(link["url"] for link in user.social_links)]).strip(),
+                text="\n".join(
+                    [user.bio or "", *(link["url"] for link in user.social_links)]
+                ).strip(),
                 image_url=build_thumbnail_url(user.photo_key),
             ),
             is_public=user.is_active,

@@ -1,16 +1,13 @@
-from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from hereabouts.auth.dependencies import OptionalUser
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import declare_errors
+from hereabouts.core.path import PathId
 from hereabouts.follows.errors import OrganizerNotFoundError
 from hereabouts.organizers.profile_schemas import OrganizerProfile
 from hereabouts.organizers.profile_service import get_organizer_profile
-
-PathId = Annotated[UUID, Path(alias="id")]
 
 router = APIRouter(tags=["Organizers"])
 

@@ -1,18 +1,15 @@
-from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Path, status
+from fastapi import APIRouter, status
 
 from hereabouts.auth.dependencies import CurrentUser, OptionalUser
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import declare_errors
 from hereabouts.core.pagination import Page, PageQuery
+from hereabouts.core.path import PathId
 from hereabouts.events.errors import EventNotFoundError, OwnEventError
 from hereabouts.reviews import queries, service
 from hereabouts.reviews.errors import AlreadyReviewedError, NotAttendedError, ReviewNotFoundError
 from hereabouts.reviews.schemas import OwnReviews, ReviewInput, ReviewResponse, ReviewUpdate
-
-PathId = Annotated[UUID, Path(alias="id")]
 
 router = APIRouter(tags=["Reviews"])
 
