@@ -1,11 +1,15 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from hereabouts.account import profile
 from hereabouts.account.errors import ModeratorCannotOrganizeError
+from hereabouts.account.export import DataExport, build_data_export
 from hereabouts.account.schemas import PushTokenRequest, UserAccount, UserUpdate
-from hereabouts.auth.dependencies import CurrentUser
+from hereabouts.auth.dependencies import CurrentUser, limit_rate
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import declare_errors
+from hereabouts.core.rate_limits import RateLimit
+
+EXPORT_RATE_LIMIT = RateLimit("downloads", per_user=5, per_address=30)
 
 router = APIRouter(tags=["Account"])
 
@@ -37,3 +41,11 @@ async def set_push_token(
 ) -> None:
     await profile.assign_push_token(session, user, body.push_token)
     await session.commit()
+
+
+@router.get("/me/export", dependencies=[limit_rate(EXPORT_RATE_LIMIT)])
+async def export_user_data(
+    response: Response, session: DatabaseSession, user: CurrentUser
+) -> DataExport:
+    response.headers["Cache-Control"] = "no-store"
+    return await build_data_export(session, user)

@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from hereabouts.core.models import Base, Counter, CreationTime, Flag, UuidPrimaryKey
 
+# Shown in place of the name of a user who requested deletion.
+FORMER_MEMBER_NAME = "Former member"
+
 
 class AuthProvider(StrEnum):
     GOOGLE = "google"

@@ -9,7 +9,7 @@ from hereabouts.media.editing import apply_edits
 from hereabouts.media.encoding import encode_sizes
 from hereabouts.media.schemas import ImageEdits
 from hereabouts.media.sizes import MediaSize
-from tests.media.images import (
+from tests.support.images import (
     BLUE,
     GREEN,
     RED,

@@ -1,0 +1,63 @@
+import {
+  Header,
+  ListCard,
+  ListRow,
+  OfflineBanner,
+  Screen,
+  ScreenScrollView,
+} from '../../components/ui';
+import {useNotificationPreferences} from '../../hooks/useNotificationPreferences';
+import {Footnote} from './Footnote';
+import {SwitchRow} from './SwitchRow';
+
+const PREFERENCE_ROWS = {
+  newEvents: {
+    icon: 'megaphone-outline',
+    title: 'New events',
+    subtitle: 'From organizers you follow. Up to 3 a day, then one summary.',
+  },
+  draws: {
+    icon: 'gift-outline',
+    title: 'Prize draws',
+    subtitle: 'Results and refunds for your entries.',
+  },
+  reminders: {
+    icon: 'alarm-outline',
+    title: 'Reminders',
+    subtitle: 'A day and 2 hours before an event you joined.',
+  },
+};
+
+export function NotificationSettingsScreen({navigation}) {
+  const {preferences, setPreference} = useNotificationPreferences();
+
+  return (
+    <Screen>
+      <Header title="Notifications" onBack={navigation.goBack} />
+      <ScreenScrollView>
+        <OfflineBanner />
+        <ListCard>
+          {Object.entries(PREFERENCE_ROWS).map(([name, rowProps]) => (
+            <SwitchRow
+              key={name}
+              isOn={preferences[name]}
+              onChange={isOn => setPreference(name, isOn)}
+              {...rowProps}
+            />
+          ))}
+        </ListCard>
+        <Footnote>
+          Changes, cancellations and messages about your events are always sent.
+        </Footnote>
+        <ListCard>
+          <ListRow
+            icon="file-tray-outline"
+            title="All notifications"
+            subtitle="Everything is listed here, whatever you turn off."
+            onPress={() => navigation.navigate('Notifications')}
+          />
+        </ListCard>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {
+  ConfirmSheet,
+  Illustration,
+  ListCard,
+  ListRow,
+} from '../../components/ui';
+import {useBecomeOrganizer} from '../../hooks/useAccount';
+import {useOrganizerMode} from '../../hooks/useOrganizerMode';
+
+const ROWS = {
+  moderation: {
+    illustration: 'shield',
+    title: 'Moderation',
+    subtitle: 'Review events and reports',
+  },
+  participantMode: {
+    illustration: 'compass',
+    title: 'Switch to participant mode',
+    subtitle: 'Discover events and earn coins',
+  },
+  organizerMode: {
+    illustration: 'megaphone',
+    title: 'Switch to organizer mode',
+    subtitle: 'Publish events and run prize draws',
+  },
+};
+
+/** The mode switch or, for a moderator, who has no organizer mode, the queue. */
+export function RoleCard({role}) {
+  const navigation = useNavigation();
+  const {isOrganizerMode, setOrganizerMode} = useOrganizerMode();
+  const becomeOrganizer = useBecomeOrganizer();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const {illustration, ...rowProps} = {
+    moderator: {
+      ...ROWS.moderation,
+      onPress: () => navigation.navigate('Moderation'),
+    },
+    organizer: {
+      ...(isOrganizerMode ? ROWS.participantMode : ROWS.organizerMode),
+      onPress: () => setOrganizerMode(!isOrganizerMode),
+    },
+    participant: {...ROWS.organizerMode, onPress: () => setIsConfirming(true)},
+  }[role];
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          leading={<Illustration name={illustration} size={40} />}
+          style={styles.row}
+          {...rowProps}
+        />
+      </ListCard>
+      <ConfirmSheet
+        isVisible={isConfirming && role === 'participant'}
+        title="Become an organizer"
+        message="It’s free. Your name, photo, bio, city and links become a public profile that people can follow and review. You can still join events: switch modes here at any time."
+        confirmLabel="Start organizing"
+        isPending={becomeOrganizer.isPending}
+        onConfirm={becomeOrganizer.mutate}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {minHeight: 68},
+});

@@ -1,0 +1,15 @@
+import {Icon, ListRow} from '../../components/ui';
+import {useOpenWebPage} from '../../hooks/useOpenWebPage';
+
+/** A ListRow that opens one of the server's public pages in the browser. */
+export function WebPageRow({path, ...rowProps}) {
+  const openWebPage = useOpenWebPage();
+  return (
+    <ListRow
+      role="link"
+      trailing={<Icon name="open-outline" size={18} color="textSecondary" />}
+      onPress={() => openWebPage(path)}
+      {...rowProps}
+    />
+  );
+}

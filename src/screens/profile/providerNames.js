@@ -1,0 +1,5 @@
+export const PROVIDER_NAMES = {
+  google: 'Google',
+  apple: 'Apple',
+  facebook: 'Facebook',
+};
