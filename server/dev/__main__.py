@@ -107,7 +107,9 @@ def run_dev_server(
         if has_worker:
             schedule_path = temporary_directory / "beat-schedule"
             stack.enter_context(run_celery("worker", "--pool=solo"))
-            stack.enter_context(run_celery("beat", f"--schedule={schedule_path}"))
+            stack.enter_context(
+                run_celery("beat", f"--schedule={schedule_path}", "--max-interval=1")
+            )
         uvicorn.run(
             create_dev_app(settings, smtp_sink),
             host=api_host,

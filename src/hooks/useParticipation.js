@@ -1,0 +1,58 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {usePlatform} from '../context/PlatformContext';
+import {EVENTS_KEY, updateCachedEvent} from '../services/eventCache';
+import {
+  fetchJoinedEvents,
+  setJoined,
+  setWaitlisted,
+} from '../services/eventService';
+import {formatOrdinal} from '../utils/format';
+import {showToast} from '../utils/toast';
+import {useApiMutation} from './useApiMutation';
+import {usePagedQuery} from './usePagedQuery';
+
+export function useJoinedEvents() {
+  return usePagedQuery({
+    queryKey: ['events', 'joined'],
+    fetchPage: options =>
+      fetchJoinedEvents({includeWaitlisted: true, ...options}),
+  });
+}
+
+function describeParticipation({isJoined, waitlistPosition}) {
+  if (isJoined) {
+    return 'You’re going. Find it under Favorites.';
+  }
+  return waitlistPosition
+    ? `You’re ${formatOrdinal(waitlistPosition)} in line. We’ll tell you if a spot opens.`
+    : 'You’re off the list.';
+}
+
+function useParticipationMutation(eventId, mutationFn) {
+  const queryClient = useQueryClient();
+  const {haptics} = usePlatform();
+  return useApiMutation({
+    mutationFn,
+    onSuccess: participation => {
+      updateCachedEvent(queryClient, eventId, participation);
+      haptics.trigger(participation.isJoined ? 'success' : 'selection');
+      showToast(describeParticipation(participation), {type: 'success'});
+    },
+    invalidates: [EVENTS_KEY],
+    offlineMessage: 'Connect to join or leave events.',
+  });
+}
+
+/** `mutate(true)` joins the event, and `mutate(false)` leaves it. */
+export function useSetJoined(eventId) {
+  return useParticipationMutation(eventId, isJoined =>
+    setJoined(eventId, isJoined),
+  );
+}
+
+/** `mutate(true)` joins the waitlist, and `mutate(false)` leaves it. */
+export function useSetWaitlisted(eventId) {
+  return useParticipationMutation(eventId, isWaitlisted =>
+    setWaitlisted(eventId, isWaitlisted),
+  );
+}

@@ -1,0 +1,81 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Badge, Photo, Touchable} from '../../components/ui';
+import {radii, spacing} from '../../theme';
+import {ImageViewer} from './ImageViewer';
+
+export const HERO_OVERLAP = 56;
+
+const HEIGHT_FRACTION = 0.43;
+const PREVIEW_HEIGHT = 280;
+
+export function useHeroHeight() {
+  return Math.round(useWindowDimensions().height * HEIGHT_FRACTION);
+}
+
+/** The event's images, side by side. A tap opens them full screen. */
+export function EventHero({event, isPreview}) {
+  const heroHeight = useHeroHeight();
+  const [width, setWidth] = useState(useWindowDimensions().width);
+  const [pageIndex, setPageIndex] = useState(0);
+  const [viewerIndex, setViewerIndex] = useState(null);
+  const {images, coverUrl} = event;
+  const size = {width, height: isPreview ? PREVIEW_HEIGHT : heroHeight};
+  // The list has already loaded the cover, so it shows without a delay.
+  const pageUrls = [coverUrl ?? images[0], ...images.slice(1)];
+
+  return (
+    <View
+      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}
+      style={styles.hero}>
+      <ScrollView
+        horizontal
+        pagingEnabled
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={64}
+        onScroll={({nativeEvent}) =>
+          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }>
+        {pageUrls.map((url, index) => (
+          <Touchable
+            key={index}
+            aria-label={`Photo ${index + 1} of ${pageUrls.length}`}
+            disabled={images.length === 0}
+            onPress={() => setViewerIndex(index)}>
+            <Photo uri={url} style={size} />
+          </Touchable>
+        ))}
+      </ScrollView>
+      {images.length > 1 && (
+        <Badge
+          icon="images-outline"
+          label={`${pageIndex + 1}/${images.length}`}
+          tone="image"
+          style={styles.counter}
+        />
+      )}
+      {viewerIndex !== null && (
+        <ImageViewer
+          urls={images}
+          initialIndex={viewerIndex}
+          onClose={() => setViewerIndex(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    overflow: 'hidden',
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+  },
+  counter: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: HERO_OVERLAP + spacing.md,
+    pointerEvents: 'none',
+  },
+});

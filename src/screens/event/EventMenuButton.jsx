@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import {ActionSheet, IconButton} from '../../components/ui';
+import {useRequireSignIn} from '../../hooks/useRequireSignIn';
+import {BlockSheet} from '../community/BlockSheet';
+import {ReportSheet} from '../community/ReportSheet';
+
+export function EventMenuButton({event, onBlocked}) {
+  const requireSignIn = useRequireSignIn();
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="More options"
+        variant="image"
+        onPress={() => setOpenSheet('menu')}
+      />
+      <ActionSheet
+        isVisible={openSheet === 'menu'}
+        actions={[
+          {
+            title: 'Report event',
+            icon: 'flag-outline',
+            onPress: () => requireSignIn(() => setOpenSheet('report')),
+          },
+          {
+            title: `Block ${event.organizer.displayName}`,
+            icon: 'ban-outline',
+            isDestructive: true,
+            onPress: () => requireSignIn(() => setOpenSheet('block')),
+          },
+        ]}
+        onClose={closeSheet}
+      />
+      <ReportSheet
+        isVisible={openSheet === 'report'}
+        target={{type: 'event', id: event.id}}
+        onClose={closeSheet}
+      />
+      <BlockSheet
+        isVisible={openSheet === 'block'}
+        user={event.organizer}
+        onClose={closeSheet}
+        onBlocked={onBlocked}
+      />
+    </>
+  );
+}

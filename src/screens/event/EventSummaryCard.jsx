@@ -1,0 +1,54 @@
+import {StyleSheet} from 'react-native';
+import {Badge, Card, Divider, Icon, Row, Text} from '../../components/ui';
+import {getCategory} from '../../data/categories';
+import {useDistanceText} from '../../hooks/useDistanceText';
+import {useNow} from '../../hooks/useNow';
+import {spacing} from '../../theme';
+import {getAvailabilityBadge} from '../../utils/eventAvailability';
+import {isLive} from '../../utils/eventTime';
+import {joinDetails} from '../../utils/format';
+import {FactRow} from './FactRow';
+import {OrganizerRow} from './OrganizerRow';
+import {ScheduleRow} from './ScheduleRow';
+
+export function EventSummaryCard({event, isPreview}) {
+  const now = useNow();
+  const distanceText = useDistanceText(event);
+  const category = getCategory(event.categoryId);
+  const availabilityBadge = !isPreview && getAvailabilityBadge(event, now);
+
+  return (
+    <Card style={styles.card}>
+      <Row isWrapping gap={spacing.sm}>
+        {isLive(event, now) && <Badge label="Live now" tone="live" />}
+        {category && <Badge label={category.name} image={category.image} />}
+        {event.priceText ? (
+          <Badge label={event.priceText} icon="pricetag-outline" />
+        ) : null}
+        {availabilityBadge && <Badge {...availabilityBadge} />}
+      </Row>
+      <Text role="heading" variant="title">
+        {event.title || 'Untitled event'}
+      </Text>
+      {event.startAt && event.endAt ? (
+        <ScheduleRow event={event} hasCalendarButton={!isPreview} />
+      ) : null}
+      {event.venueName ? (
+        <FactRow
+          tile={<Icon name="location-outline" size={22} />}
+          title={event.venueName}
+          subtitle={joinDetails(
+            event.address,
+            distanceText && `${distanceText} away`,
+          )}
+        />
+      ) : null}
+      <Divider />
+      <OrganizerRow organizer={event.organizer} isPreview={isPreview} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md},
+});
