@@ -1,4 +1,5 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {usePlatform} from '../context/PlatformContext';
 import {
   blockUser,
   createReport,
@@ -9,6 +10,7 @@ import {
   setFollowing,
   unblockUser,
 } from '../services/communityService';
+import {showToast} from '../utils/toast';
 import {useApiMutation} from './useApiMutation';
 import {usePagedQuery} from './usePagedQuery';
 
@@ -33,6 +35,26 @@ export function useOrganizerEvents(organizerId) {
     queryKey: ['events', 'organizer', organizerId],
     fetchPage: page => fetchOrganizerEvents(organizerId, page),
   });
+}
+
+/** Return a function that refetches everything on an organizer's profile. */
+export function useRefreshOrganizer(organizerId) {
+  const queryClient = useQueryClient();
+  return () =>
+    queryClient.invalidateQueries({
+      predicate: ({queryKey}) => queryKey.includes(organizerId),
+    });
+}
+
+export function useShareOrganizer({displayName, shareUrl}) {
+  const {share} = usePlatform();
+  const message = `${displayName} on Hereabouts`;
+  return () =>
+    share
+      .shareLink({title: message, message, url: shareUrl})
+      .catch(() =>
+        showToast('Sharing didn’t work. Try again.', {type: 'error'}),
+      );
 }
 
 export function useFollowedOrganizers() {

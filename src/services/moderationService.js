@@ -6,9 +6,9 @@ export async function fetchModerationSummary() {
 }
 
 /** @param {'events' | 'reports' | 'decisions'} listName */
-export async function fetchModerationList(listName, {cursor, signal}) {
+export async function fetchModerationList(listName, filters, {cursor, signal}) {
   const {data} = await apiClient.get(`/moderation/${listName}`, {
-    params: {cursor},
+    params: {...filters, cursor},
     signal,
   });
   return data;

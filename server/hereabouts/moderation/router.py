@@ -1,6 +1,5 @@
 """Reporting and blocking, which any signed-in user can do."""
 
-
 from fastapi import APIRouter, status
 
 from hereabouts.auth.dependencies import CurrentUser, limit_rate

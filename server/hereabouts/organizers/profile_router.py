@@ -1,4 +1,3 @@
-
 from fastapi import APIRouter
 
 from hereabouts.auth.dependencies import OptionalUser

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import Uuid, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.core.public_url import get_public_base_url
 from hereabouts.follows.errors import OrganizerNotFoundError
 from hereabouts.follows.models import Follow
 from hereabouts.media.user_summary import build_user_summary
@@ -34,6 +35,7 @@ async def get_organizer_profile(
         **dict(build_user_summary(organizer)),
         bio=organizer.bio,
         social_links=[SocialLink.model_validate(link) for link in organizer.social_links],
+        share_url=f"{get_public_base_url()}/o/{organizer.id}",
         rating=compute_average_rating(organizer.rating_sum, organizer.review_count),
         review_count=organizer.review_count,
         follower_count=organizer.follower_count,

@@ -1,4 +1,3 @@
-
 from fastapi import APIRouter, status
 
 from hereabouts.auth.dependencies import CurrentUser, OptionalUser

@@ -1,15 +1,20 @@
+import {StackActions} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useMarkRead} from '../../hooks/useNotifications';
 import {useOrganizerMode} from '../../hooks/useOrganizerMode';
 import {navigationRef} from '../../navigation/navigationRef';
 import {isLocalReminder} from '../../utils/reminders';
 
+function pushScreen(name, params) {
+  navigationRef.dispatch(StackActions.push(name, params));
+}
+
 function navigateToTarget({target, refId}) {
   switch (target) {
     case 'event_detail':
-      return navigationRef.navigate('EventDetail', {eventId: refId});
+      return pushScreen('EventDetail', {eventId: refId});
     case 'event_manage':
-      return navigationRef.navigate('EventManage', {eventId: refId});
+      return pushScreen('EventManage', {eventId: refId});
     case 'my_entries':
       return navigationRef.navigate(
         'Tabs',
