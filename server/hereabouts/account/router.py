@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Response
 
-from hereabouts.account import profile
+from hereabouts.account import deletion, profile
 from hereabouts.account.errors import ModeratorCannotOrganizeError
 from hereabouts.account.export import DataExport, build_data_export
 from hereabouts.account.schemas import PushTokenRequest, UserAccount, UserUpdate
@@ -49,3 +49,9 @@ async def export_user_data(
 ) -> DataExport:
     response.headers["Cache-Control"] = "no-store"
     return await build_data_export(session, user)
+
+
+@router.post("/me/deletion-request", status_code=204)
+async def request_account_deletion(session: DatabaseSession, user: CurrentUser) -> None:
+    await deletion.request_deletion(session, user.id)
+    await session.commit()
