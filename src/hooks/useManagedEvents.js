@@ -14,6 +14,8 @@ import {
   submitEvent,
   withdrawEvent,
 } from '../services/publishingService';
+import {formatQuantity} from '../utils/format';
+import {showToast} from '../utils/toast';
 import {useApiMutation} from './useApiMutation';
 import {usePagedQuery} from './usePagedQuery';
 
@@ -123,6 +125,10 @@ export function useCreateAnnouncement(eventId) {
     mutationFn: text => createAnnouncement(eventId, text),
     invalidates: [['events', 'detail', eventId]],
     offlineMessage: 'Connect to send an announcement.',
-    isErrorInline: true,
+    onSuccess: ({recipientCount}) =>
+      showToast(
+        `Sent to ${formatQuantity(recipientCount, 'person', 'people')}.`,
+        {type: 'success'},
+      ),
   });
 }

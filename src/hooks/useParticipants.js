@@ -11,7 +11,7 @@ import {useApiMutation} from './useApiMutation';
 import {getManagedEventKey} from './useManagedEvents';
 import {usePagedQuery} from './usePagedQuery';
 
-export function getParticipantsKey(eventId) {
+function getParticipantsKey(eventId) {
   return ['managedEvents', 'participants', eventId];
 }
 
@@ -31,7 +31,9 @@ function applyCheckIn(data, userId, checkedInAt) {
   const pages = data.pages.map(page => ({
     ...page,
     items: page.items.map(participant =>
-      participant.userId === userId ? {...participant, checkedInAt} : participant,
+      participant.userId === userId
+        ? {...participant, checkedInAt}
+        : participant,
     ),
   }));
   return {...data, pages};

@@ -70,7 +70,11 @@ export function isAutoSynced({base}) {
 
 async function pushStoredDrafts(userId, onSaved) {
   for (const draft of await loadDrafts(userId)) {
-    if (!isAutoSynced(draft) || draft.syncError || lockedDraftIds.has(draft.id)) {
+    if (
+      !isAutoSynced(draft) ||
+      draft.syncError ||
+      lockedDraftIds.has(draft.id)
+    ) {
       continue;
     }
     try {
@@ -82,7 +86,10 @@ async function pushStoredDrafts(userId, onSaved) {
         return;
       }
       const [fieldError] = Object.values(error.fieldErrors ?? {});
-      await storeDraft(userId, {...draft, syncError: fieldError ?? error.message});
+      await storeDraft(userId, {
+        ...draft,
+        syncError: fieldError ?? error.message,
+      });
     }
   }
 }

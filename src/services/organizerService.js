@@ -19,10 +19,13 @@ export async function fetchParticipants(
   eventId,
   {query, cursor, signal},
 ) {
-  const {data} = await apiClient.get(getParticipantsPath(organizerId, eventId), {
-    params: {q: query || undefined, cursor},
-    signal,
-  });
+  const {data} = await apiClient.get(
+    getParticipantsPath(organizerId, eventId),
+    {
+      params: {q: query || undefined, cursor},
+      signal,
+    },
+  );
   return data;
 }
 

@@ -23,7 +23,8 @@ export function buildFormValues(event) {
     timeZone: event.timeZone,
     venueName: event.venueName ?? '',
     address: event.address ?? '',
-    pin: typeof event.lat === 'number' ? {lat: event.lat, lng: event.lng} : null,
+    pin:
+      typeof event.lat === 'number' ? {lat: event.lat, lng: event.lng} : null,
     capacity: event.capacity?.toString() ?? '',
     priceText: event.priceText ?? '',
     images: (event.images ?? []).map((url, index) => ({

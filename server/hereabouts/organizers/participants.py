@@ -5,14 +5,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.pagination import Page, PageRequest, fetch_page
 from hereabouts.core.time import convert_to_zone
-from hereabouts.draws.queries import FORMER_MEMBER_NAME
 from hereabouts.events.models import Event
 from hereabouts.media.sizes import MediaSize
 from hereabouts.media.urls import build_optional_media_url
 from hereabouts.organizers.schemas import CheckInState, Participant
 from hereabouts.participations.check_in import set_check_in
 from hereabouts.participations.models import Participation, ParticipationStatus
-from hereabouts.users.models import User
+from hereabouts.users.models import FORMER_MEMBER_NAME, User
 
 IS_MEMBER = User.deletion_requested_at.is_(None)
 PARTICIPANT_NAME = case((IS_MEMBER, User.display_name), else_=FORMER_MEMBER_NAME)

@@ -7,8 +7,8 @@ from hereabouts.events.public_values import get_public_values
 from hereabouts.events.service import lock_counters
 from hereabouts.notifications.models import NotificationTarget, NotificationType
 from hereabouts.notifications.service import NotificationContent, create_notifications
+from hereabouts.participations.queries import select_joined_user_ids
 from hereabouts.publishing.errors import AnnouncementLimitError
-from hereabouts.publishing.notices import select_joined_user_ids
 from hereabouts.publishing.state_machine import EventAction, check_action
 
 MAX_ANNOUNCEMENTS_PER_DAY = 3

@@ -8,6 +8,7 @@ from hereabouts.events.models import Event
 from hereabouts.events.public_values import clear_approved_values, get_public_values
 from hereabouts.events.service import lock_counters
 from hereabouts.participations.models import WaitlistEntry
+from hereabouts.participations.queries import select_joined_user_ids
 from hereabouts.publishing import notices
 from hereabouts.publishing.editing import assign_columns
 from hereabouts.publishing.state_machine import EventAction, apply_transition, is_allowed
@@ -27,7 +28,7 @@ async def cancel_event(session: AsyncSession, event: Event) -> None:
 
     is_waiting = WaitlistEntry.event_id == event.id
     for user_ids in (
-        notices.select_joined_user_ids(event.id),
+        select_joined_user_ids(event.id),
         select(WaitlistEntry.user_id).where(is_waiting),
     ):
         await notices.notify_users(

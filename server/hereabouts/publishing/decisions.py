@@ -14,6 +14,7 @@ from hereabouts.events.public_values import (
 )
 from hereabouts.favorites.models import Favorite
 from hereabouts.notifications.mail import MailTemplate, queue_mail
+from hereabouts.participations.queries import select_joined_user_ids
 from hereabouts.publishing import notices
 from hereabouts.publishing.state_machine import EventAction, apply_transition
 from hereabouts.users.models import User
@@ -38,7 +39,7 @@ async def notify_change(session: AsyncSession, event: Event, old_values: Reviewe
     saving_user_ids = select(Favorite.user_id).where(
         Favorite.event_id == event.id, Favorite.user_id != event.organizer_id
     )
-    user_ids = notices.select_joined_user_ids(event.id).union(saving_user_ids).subquery()
+    user_ids = select_joined_user_ids(event.id).union(saving_user_ids).subquery()
     await notices.notify_users(
         session,
         select(user_ids.c.user_id),

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.time import convert_to_zone
@@ -11,7 +11,6 @@ from hereabouts.events.models import Event
 from hereabouts.events.public_values import ReviewedValues
 from hereabouts.notifications.models import NotificationTarget, NotificationType
 from hereabouts.notifications.service import NotificationContent, create_notifications
-from hereabouts.participations.models import Participation, ParticipationStatus
 
 
 def format_venue_time(instant: datetime, time_zone: str) -> str:
@@ -28,12 +27,6 @@ def format_schedule_and_venue(values: ReviewedValues) -> str:
     start = format_venue_time(values.start_at, values.time_zone)
     end = format_venue_time(values.end_at, values.time_zone)
     return f"{start} to {end} · {values.venue_name}"
-
-
-def select_joined_user_ids(event_id: UUID) -> Select[UUID]:
-    return select(Participation.user_id).where(
-        Participation.event_id == event_id, Participation.status == ParticipationStatus.JOINED
-    )
 
 
 async def notify_organizer(session: AsyncSession, event: Event, title: str, body: str) -> None:

@@ -11,7 +11,8 @@ from hereabouts.events.public_values import get_public_values
 from hereabouts.notifications.models import NotificationTarget, NotificationType, PushStatus
 from hereabouts.notifications.service import NotificationContent, create_notifications
 from hereabouts.participations.models import Participation
-from hereabouts.publishing.notices import format_start_and_venue, select_joined_user_ids
+from hereabouts.participations.queries import select_joined_user_ids
+from hereabouts.publishing.notices import format_start_and_venue
 
 # Covers an outage of the worker. A reminder any later than this would misstate the time left.
 MAX_DELAY = timedelta(minutes=30)

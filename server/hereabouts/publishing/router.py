@@ -1,7 +1,6 @@
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, status
+from fastapi import APIRouter, Depends, status
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.auth.dependencies import OrganizerUser
@@ -10,6 +9,7 @@ from hereabouts.core.errors import ForbiddenError, RateLimitedError, declare_err
 from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.events.models import Event
 from hereabouts.events.ownership import OWN_EVENT_ERRORS, get_own_event, lock_own_event
+from hereabouts.events.path import EventIdPath
 from hereabouts.publishing import announcements, cancellation, duplication, editing, submission
 from hereabouts.publishing.errors import (
     AnnouncementLimitError,
@@ -30,11 +30,9 @@ ACTION_ERRORS = (*OWN_EVENT_ERRORS, *TRANSITION_ERRORS)
 
 router = APIRouter(tags=["Publishing"])
 
-EventId = Annotated[UUID, Path(alias="id")]
-
 
 async def lock_path_event(
-    event_id: EventId, session: DatabaseSession, organizer: OrganizerUser
+    event_id: EventIdPath, session: DatabaseSession, organizer: OrganizerUser
 ) -> Event:
     return await lock_own_event(session, organizer, event_id)
 
@@ -58,7 +56,7 @@ async def list_own_events(
 
 @router.get("/me/events/{id}", responses=declare_errors(*OWN_EVENT_ERRORS))
 async def get_managed_event(
-    event_id: EventId, session: DatabaseSession, organizer: OrganizerUser
+    event_id: EventIdPath, session: DatabaseSession, organizer: OrganizerUser
 ) -> ManagedEvent:
     event = await get_own_event(session, organizer, event_id)
     return await load_managed_event(session, event.id)

@@ -20,7 +20,9 @@ export function CategoryField() {
       <SelectField
         label="Category"
         value={category?.name}
-        leading={category && <Image source={category.image} style={styles.image} />}
+        leading={
+          category && <Image source={category.image} style={styles.image} />
+        }
         error={touched ? error : undefined}
         onPress={() => setIsChoosing(true)}
       />
@@ -28,7 +30,11 @@ export function CategoryField() {
         isVisible={isChoosing}
         title="Category"
         onClose={() => setIsChoosing(false)}>
-        <CategoryGrid role="radio" selectedIds={[value]} onPress={chooseCategory} />
+        <CategoryGrid
+          role="radio"
+          selectedIds={[value]}
+          onPress={chooseCategory}
+        />
       </Sheet>
     </>
   );

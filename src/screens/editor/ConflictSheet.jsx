@@ -15,7 +15,10 @@ export function ConflictSheet({draft, isVisible, onClose}) {
   ];
 
   return (
-    <Sheet isVisible={isVisible} title="Which version to keep?" onClose={onClose}>
+    <Sheet
+      isVisible={isVisible}
+      title="Which version to keep?"
+      onClose={onClose}>
       <Text color="textSecondary">
         This event was also edited on another device. These details differ.
       </Text>

@@ -40,7 +40,9 @@ export function EditorPanel({name, onClose}) {
             onClose={onClose}
           />
         )}
-        {name === 'preview' && <EventPreview values={values} onClose={onClose} />}
+        {name === 'preview' && (
+          <EventPreview values={values} onClose={onClose} />
+        )}
       </View>
     )
   );

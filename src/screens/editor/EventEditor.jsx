@@ -21,7 +21,12 @@ import {useUploadQueue} from './useUploadQueue';
 function getInitialState(localDraft, serverEvent) {
   const emptyValues = buildFormValues({timeZone: getDeviceTimeZone()});
   const base = serverEvent ? buildDraftBase(serverEvent) : null;
-  return {emptyValues, base, values: base?.values ?? emptyValues, ...localDraft};
+  return {
+    emptyValues,
+    base,
+    values: base?.values ?? emptyValues,
+    ...localDraft,
+  };
 }
 
 export function EventEditor({eventId, title, localDraft, serverEvent}) {
@@ -68,12 +73,6 @@ export function EventEditor({eventId, title, localDraft, serverEvent}) {
     return invalidFields.length === 0;
   }
 
-  async function openPreview() {
-    if (await checkForm({isCompleteRequired: true})) {
-      setPanelName('preview');
-    }
-  }
-
   return (
     <FormikProvider value={form}>
       <Screen aria-hidden={panelName !== null}>
@@ -86,7 +85,6 @@ export function EventEditor({eventId, title, localDraft, serverEvent}) {
           ref={fieldsRef}
           uploads={uploads}
           onOpenPanel={setPanelName}
-          onPreview={openPreview}
           header={<EditorNotices event={serverEvent} syncError={syncError} />}
           footer={<DeleteDraftButton draft={draft} event={serverEvent} />}
         />

@@ -1,6 +1,11 @@
 import {useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button, FormTextField, Row, ScreenScrollView} from '../../components/ui';
+import {
+  Button,
+  FormTextField,
+  Row,
+  ScreenScrollView,
+} from '../../components/ui';
 import {spacing} from '../../theme';
 import {CategoryField} from './CategoryField';
 import {TEXT_LIMITS} from './eventSchema';
@@ -10,14 +15,7 @@ import {ScheduleFields} from './ScheduleFields';
 import {TimeZoneField} from './TimeZoneField';
 
 /** The scrolling form. `ref.scrollToFirst(names)` shows the topmost of them. */
-export function EventFormFields({
-  ref,
-  uploads,
-  header,
-  footer,
-  onOpenPanel,
-  onPreview,
-}) {
+export function EventFormFields({ref, uploads, header, footer, onOpenPanel}) {
   const scrollViewRef = useRef(null);
   const offsetsRef = useRef({});
 
@@ -105,7 +103,7 @@ export function EventFormFields({
         label="Preview as a participant"
         icon="eye-outline"
         variant="secondary"
-        onPress={onPreview}
+        onPress={() => onOpenPanel('preview')}
       />
       {footer}
     </ScreenScrollView>

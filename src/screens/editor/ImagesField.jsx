@@ -16,7 +16,9 @@ export function ImagesField({uploads}) {
   const imageCount = images.length + uploads.images.length;
 
   return (
-    <Field label={`Cover images · ${imageCount} of ${MAX_IMAGE_COUNT}`} error={error}>
+    <Field
+      label={`Cover images · ${imageCount} of ${MAX_IMAGE_COUNT}`}
+      error={error}>
       <Row gap={spacing.sm} isWrapping>
         {images.map(({url, thumbnailUrl}, index) => (
           <ImageTile
@@ -24,7 +26,9 @@ export function ImagesField({uploads}) {
             aria-label={index === 0 ? 'Image 1, cover' : `Image ${index + 1}`}
             onPress={() => setMenuIndex(index)}>
             <Photo uri={thumbnailUrl} style={StyleSheet.absoluteFill} />
-            {index === 0 && <Badge label="Cover" tone="image" style={styles.badge} />}
+            {index === 0 && (
+              <Badge label="Cover" tone="image" style={styles.badge} />
+            )}
           </ImageTile>
         ))}
         {uploads.images.map((image, index) => (
@@ -51,7 +55,10 @@ export function ImagesField({uploads}) {
           action={
             upload.canRetry
               ? {label: 'Retry', onPress: upload.retry}
-              : {label: 'Remove', onPress: () => uploads.removeImage(uploads.images[0])}
+              : {
+                  label: 'Remove',
+                  onPress: () => uploads.removeImage(uploads.images[0]),
+                }
           }
         />
       )}

@@ -25,7 +25,11 @@ export function PinField({onPress}) {
           onPress={onPress}
           style={[
             styles.empty,
-            {borderColor: shownError ? colors.dangerText : colors.textSecondary},
+            {
+              borderColor: shownError
+                ? colors.dangerText
+                : colors.textSecondary,
+            },
           ]}>
           <Illustration name="pushpin" size={32} />
           <Text variant="bodyStrong" color="textSecondary" style={styles.label}>

@@ -41,7 +41,10 @@ export function PosterGrid({categoryId, usedUrls, onPick}) {
               aria-label={`${name} poster ${index + 1}`}
               disabled={usedUrls.includes(poster.url)}
               onPress={() => onPick(poster)}
-              style={[styles.tile, usedUrls.includes(poster.url) && styles.used]}>
+              style={[
+                styles.tile,
+                usedUrls.includes(poster.url) && styles.used,
+              ]}>
               <Photo uri={poster.thumbnailUrl} style={styles.photo} />
             </Touchable>
           ))}

@@ -25,7 +25,9 @@ export function ScheduleFields() {
 
   function confirmTime(time) {
     setValues(
-      pickedField === 'startAt' ? applyStart(values, time) : {...values, endAt: time},
+      pickedField === 'startAt'
+        ? applyStart(values, time)
+        : {...values, endAt: time},
     );
     setPickedField(null);
   }

@@ -14,7 +14,9 @@ export function UploadTile({image, upload, onRemove}) {
       aria-label={hasFailed ? 'Remove failed photo' : 'Cancel upload'}
       onPress={onRemove}>
       <Image source={{uri: image.uri}} style={StyleSheet.absoluteFill} />
-      <View style={[StyleSheet.absoluteFill, {backgroundColor: colors.backdrop}]} />
+      <View
+        style={[StyleSheet.absoluteFill, {backgroundColor: colors.backdrop}]}
+      />
       <Icon name="close-circle" size={26} color="onImage" />
       {!hasFailed && (
         <ProgressBar

@@ -47,7 +47,9 @@ export const draftSchema = object({
       `Enter a whole number from 1 to ${MAX_CAPACITY.toLocaleString('en-US')}.`,
       text =>
         !text ||
-        (/^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= MAX_CAPACITY),
+        (/^\d+$/.test(text) &&
+          Number(text) >= 1 &&
+          Number(text) <= MAX_CAPACITY),
     ),
 });
 

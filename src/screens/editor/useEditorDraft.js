@@ -7,7 +7,13 @@ import {buildDraftBase, hasChanges} from '../../utils/eventForm';
  * Store the form on the phone as it changes, and follow `serverEvent` as newer
  * versions arrive. `hasConflict` is true when both sides changed its values.
  */
-export function useEditorDraft({eventId, form, initialBase, emptyValues, serverEvent}) {
+export function useEditorDraft({
+  eventId,
+  form,
+  initialBase,
+  emptyValues,
+  serverEvent,
+}) {
   const userId = useAuth().user?.id;
   const [base, setBase] = useState(initialBase);
   const [hasStoreFailed, setHasStoreFailed] = useState(false);
@@ -15,7 +21,9 @@ export function useEditorDraft({eventId, form, initialBase, emptyValues, serverE
   const isChanged = hasChanges(values, base?.values ?? emptyValues);
 
   const newerBase =
-    serverEvent?.version > (base?.version ?? 0) ? buildDraftBase(serverEvent) : null;
+    serverEvent?.version > (base?.version ?? 0)
+      ? buildDraftBase(serverEvent)
+      : null;
   const hasConflict =
     newerBase !== null &&
     isChanged &&
@@ -36,7 +44,9 @@ export function useEditorDraft({eventId, form, initialBase, emptyValues, serverE
     const savedBase = buildDraftBase(event);
     setBase(savedBase);
     // The server normalizes text, so the sent values could look unsaved.
-    form.setValues(current => (current === sentValues ? savedBase.values : current));
+    form.setValues(current =>
+      current === sentValues ? savedBase.values : current,
+    );
     await removeDraft(userId, eventId);
   }
 

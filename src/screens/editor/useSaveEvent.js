@@ -47,7 +47,10 @@ export function useSaveEvent(draft, {onFieldErrors}) {
 
   function handleError(error, {shouldSubmit}) {
     const canSyncLater =
-      !shouldSubmit && isAutoSynced(draft) && draft.isChanged && !draft.hasStoreFailed;
+      !shouldSubmit &&
+      isAutoSynced(draft) &&
+      draft.isChanged &&
+      !draft.hasStoreFailed;
     if (error instanceof DraftConflictError) {
       cacheEvent(error.serverEvent);
       showToast(error.message);
@@ -69,7 +72,8 @@ export function useSaveEvent(draft, {onFieldErrors}) {
 
   return {
     // Callbacks given to mutate do not run once the editor has been closed.
-    save: options => mutate(options, {onSuccess: handleSuccess, onError: handleError}),
+    save: options =>
+      mutate(options, {onSuccess: handleSuccess, onError: handleError}),
     isSaving: isPending && !variables.shouldSubmit,
     isSubmitting: isPending && variables.shouldSubmit,
   };

@@ -32,7 +32,10 @@ export function useUploadQueue(onUploaded) {
     upload,
     // Copies keep two picks of one photo distinct.
     addImages: pickedImages =>
-      setImages(queue => [...queue, ...pickedImages.map(image => ({...image}))]),
+      setImages(queue => [
+        ...queue,
+        ...pickedImages.map(image => ({...image})),
+      ]),
     removeImage,
   };
 }

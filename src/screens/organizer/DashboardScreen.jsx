@@ -52,7 +52,10 @@ export function DashboardScreen({navigation}) {
             <TotalsCard totals={totals} />
             {events.length > 0 ? (
               <>
-                <JoinsChart days={dailyJoins} changePercent={joinChangePercent} />
+                <JoinsChart
+                  days={dailyJoins}
+                  changePercent={joinChangePercent}
+                />
                 <EventPerformanceTable events={events} query={query} />
               </>
             ) : (

@@ -1,5 +1,5 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {useState} from 'react';
+import {Fragment, useState} from 'react';
 import {
   Header,
   IconButton,
@@ -15,6 +15,7 @@ import {EventStatusCard} from './EventStatusCard';
 import {EventStatusNotice} from './EventStatusNotice';
 import {EventTransitionButtons} from './EventTransitionButtons';
 import {ParticipantsCard} from './ParticipantsCard';
+import {UnsavedChangesNotice} from './UnsavedChangesNotice';
 
 export function EventManageScreen({navigation, route}) {
   const queryClient = useQueryClient();
@@ -47,9 +48,10 @@ export function EventManageScreen({navigation, route}) {
         onRefresh={refreshScreen}
         skeleton={<ListSkeleton imageSize={56} />}>
         {event => (
-          <>
+          <Fragment key={event.id}>
             <EventStatusCard event={event} />
             <EventStatusNotice event={event} />
+            <UnsavedChangesNotice eventId={event.id} />
             <EventActionTiles event={event} />
             <ManagedDrawCard event={event} />
             {event.publishedAt && <ParticipantsCard event={event} />}
@@ -59,7 +61,7 @@ export function EventManageScreen({navigation, route}) {
               isVisible={isMenuOpen}
               onClose={() => setIsMenuOpen(false)}
             />
-          </>
+          </Fragment>
         )}
       </QueryScrollView>
     </Screen>

@@ -15,7 +15,8 @@ export function EventMenu({event, isVisible, onClose}) {
         {
           title: 'View as a participant',
           icon: 'eye-outline',
-          onPress: () => navigation.navigate('EventDetail', {eventId: event.id}),
+          onPress: () =>
+            navigation.navigate('EventDetail', {eventId: event.id}),
         },
         {
           title: 'Export CSV with people who left',

@@ -55,7 +55,11 @@ export function EventPerformanceTable({events, query}) {
             }>
             <Row gap={0} style={styles.row}>
               {hasPhotos && (
-                <Photo uri={event.thumbnailUrl} size={36} style={styles.photo} />
+                <Photo
+                  uri={event.thumbnailUrl}
+                  size={36}
+                  style={styles.photo}
+                />
               )}
               <View style={styles.event}>
                 <Text variant="captionStrong" numberOfLines={2}>

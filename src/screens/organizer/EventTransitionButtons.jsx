@@ -29,7 +29,8 @@ export function EventTransitionButtons({event}) {
     withdraw: {
       label: 'Withdraw from review',
       title: 'Withdraw it from review?',
-      message: 'It becomes a draft, and stays off Discover until it’s approved.',
+      message:
+        'It becomes a draft, and stays off Discover until it’s approved.',
       confirmLabel: 'Withdraw',
       mutation: useWithdrawEvent(event.id),
     },
@@ -44,7 +45,8 @@ export function EventTransitionButtons({event}) {
     delete: {
       label: 'Delete event',
       title: 'Delete this event?',
-      message: 'Everything you entered for it is removed. This can’t be undone.',
+      message:
+        'Everything you entered for it is removed. This can’t be undone.',
       confirmLabel: 'Delete',
       isDestructive: true,
       mutation: useDeleteEvent(event.id),

@@ -66,7 +66,9 @@ export function JoinsChart({days, changePercent}) {
         <Text variant="caption" color="textSecondary">
           {formatDay(days[0])}
         </Text>
-        <Text variant="captionStrong">{formatQuantity(totalCount, 'join')}</Text>
+        <Text variant="captionStrong">
+          {formatQuantity(totalCount, 'join')}
+        </Text>
         <Text variant="caption" color="textSecondary">
           Today
         </Text>

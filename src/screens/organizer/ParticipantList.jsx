@@ -23,7 +23,9 @@ export function ParticipantList({event}) {
       {query.data === undefined && (
         <QueryFallback
           query={query}
-          skeleton={<Skeleton height={sizes.touchTarget} radius={radii.field} />}
+          skeleton={
+            <Skeleton height={sizes.touchTarget} radius={radii.field} />
+          }
         />
       )}
       {query.data?.length === 0 && (

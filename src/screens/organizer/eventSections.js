@@ -84,6 +84,9 @@ export function buildSectionRows(localDrafts, events, now) {
   return rows.flatMap((row, index) =>
     row.group === rows[index - 1]?.group
       ? [row]
-      : [{id: `before-${row.id}`, sectionTitle: SECTION_TITLES[row.group]}, row],
+      : [
+          {id: `before-${row.id}`, sectionTitle: SECTION_TITLES[row.group]},
+          row,
+        ],
   );
 }
