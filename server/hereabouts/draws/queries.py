@@ -13,9 +13,7 @@ from hereabouts.draws.schemas import DrawManagement, DrawResponse
 from hereabouts.draws.terms import has_editable_terms
 from hereabouts.events.models import Event
 from hereabouts.events.service import is_visible_to
-from hereabouts.users.models import User
-
-FORMER_MEMBER_NAME = "Former member"
+from hereabouts.users.models import FORMER_MEMBER_NAME, User
 
 HAS_VIEWER_ENTERED = Draw.id.in_(
     select(DrawEntry.draw_id).where(DrawEntry.user_id == bindparam("viewer_id"))

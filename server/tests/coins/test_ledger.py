@@ -1,0 +1,48 @@
+import asyncio
+
+import pytest
+from sqlalchemy import update
+from sqlalchemy.exc import IntegrityError
+
+from hereabouts.coins.service import award_profile_completion
+from hereabouts.users.models import User
+
+
+async def test_history_lists_own_transactions_newest_first(
+    client, authorize, create_draw, create_entrant
+):
+    draw = await create_draw()
+    user = await create_entrant(draw, count=2)
+    await create_entrant(draw)
+    await client.post("/me/app-shares", headers=authorize(user))
+
+    response = await client.get("/me/coin-transactions", headers=authorize(user))
+
+    items = response.json()["items"]
+    assert [(item["reason"], item["amount"], item["description"]) for item in items] == [
+        ("share_app", 10, "Shared Hereabouts"),
+        ("draw_entry", -20, "Two season passes"),
+        ("challenge", 100, "Opening balance"),
+    ]
+
+
+async def test_concurrent_profile_completions_pay_50_once(
+    session_factory, create_user, get_coin_balance, assert_totals_reconcile
+):
+    user = await create_user()
+
+    async def award_in_transaction():
+        async with session_factory.begin() as session:
+            await award_profile_completion(session, user)
+
+    await asyncio.gather(*(award_in_transaction() for _ in range(5)))
+
+    assert await get_coin_balance(user) == 50
+    await assert_totals_reconcile()
+
+
+async def test_database_refuses_a_negative_balance(session, create_user):
+    user = await create_user()
+
+    with pytest.raises(IntegrityError, match="ck_users_coin_balance"):
+        await session.execute(update(User).filter_by(id=user.id).values(coin_balance=-1))
