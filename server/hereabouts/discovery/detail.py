@@ -6,7 +6,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.time import convert_to_zone, get_current_time
 from hereabouts.discovery import cards
-from hereabouts.discovery.reviewable import IS_REVIEWABLE
 from hereabouts.discovery.schemas import EventDetail, EventDraw
 from hereabouts.draws.models import Draw, DrawEntry
 from hereabouts.draws.status import get_draw_status
@@ -17,6 +16,7 @@ from hereabouts.events.service import build_share_url, is_visible_to
 from hereabouts.follows.models import Follow
 from hereabouts.media.sizes import MediaSize
 from hereabouts.media.urls import build_media_url, build_optional_media_url
+from hereabouts.reviews.eligibility import is_reviewable
 from hereabouts.users.models import User, UserRole
 
 MAX_ANNOUNCEMENT_COUNT = 30
@@ -34,7 +34,7 @@ SELECT_DETAIL = (
         EventCounters.waitlist_count,
         User.follower_count,
         IS_FOLLOWING.label("is_following"),
-        IS_REVIEWABLE.label("can_review"),
+        is_reviewable(cards.USER_ID, cards.NOW).label("can_review"),
         Draw,
         MY_ENTRY_COUNT.scalar_subquery().label("my_entry_count"),
     )

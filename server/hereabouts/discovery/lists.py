@@ -23,13 +23,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.pagination import Page, PageRequest, decode_cursor
 from hereabouts.core.time import get_current_time
 from hereabouts.discovery import cards, listed_events
-from hereabouts.discovery.reviewable import IS_REVIEWABLE
 from hereabouts.discovery.schemas import EventCard, JoinedEventCard
 from hereabouts.events.models import Event, EventStatus
 from hereabouts.events.public_values import PUBLIC_END_AT, PUBLIC_START_AT
 from hereabouts.favorites.models import Favorite
 from hereabouts.participations.models import Participation, ParticipationStatus, WaitlistEntry
 from hereabouts.participations.reminders import list_reminder_times
+from hereabouts.reviews.eligibility import is_reviewable
 from hereabouts.users.models import User
 
 HAS_ENDED = PUBLIC_END_AT <= cards.NOW
@@ -83,7 +83,7 @@ SELECT_SAVED = select_upcoming_first(
 )
 # A blocked organizer's event stays in this list while the user holds a seat, so they can leave.
 SELECT_JOINED = select_upcoming_first(union_all(JOINED_IDS, WAITLISTED_IDS)).add_columns(
-    IS_REVIEWABLE.label("can_review")
+    is_reviewable(cards.USER_ID, cards.NOW).label("can_review")
 )
 SELECT_ORGANIZER_EVENTS = cards.select_cards(
     listed_events.select_first_events(

@@ -1,18 +1,17 @@
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Query
 
 from hereabouts.auth.dependencies import CurrentUser, OptionalUser
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import declare_errors
 from hereabouts.core.pagination import Page, PageQuery
+from hereabouts.core.path import PathId
 from hereabouts.discovery import engagement, feed, lists, pins, schemas
 from hereabouts.discovery.categories import CATEGORIES
 from hereabouts.discovery.detail import load_event_detail
 from hereabouts.discovery.queries import FeedQuery, NearbyQuery, ViewportQuery
 from hereabouts.events.errors import EventNotFoundError
-from hereabouts.events.path import EventIdPath
 
 router = APIRouter(tags=["Discovery"])
 
@@ -50,14 +49,14 @@ async def list_event_pins(
 
 @router.get("/events/{id}", responses=NOT_FOUND)
 async def get_event(
-    event_id: EventIdPath, session: DatabaseSession, viewer: OptionalUser
+    event_id: PathId, session: DatabaseSession, viewer: OptionalUser
 ) -> schemas.EventDetail:
     return await load_event_detail(session, event_id, viewer)
 
 
 @router.post("/events/{id}/views", status_code=204, responses=NOT_FOUND)
 async def record_event_view(
-    event_id: EventIdPath, session: DatabaseSession, viewer: OptionalUser
+    event_id: PathId, session: DatabaseSession, viewer: OptionalUser
 ) -> None:
     """Counts once per user, event and day. A guest's view is accepted and not counted."""
     if viewer is not None:
@@ -67,7 +66,7 @@ async def record_event_view(
 
 @router.post("/events/{id}/shares", status_code=204, responses=NOT_FOUND)
 async def record_event_share(
-    event_id: EventIdPath, session: DatabaseSession, viewer: OptionalUser
+    event_id: PathId, session: DatabaseSession, viewer: OptionalUser
 ) -> None:
     """Advances the share challenge. A guest's share is accepted and not counted."""
     if viewer is not None:
@@ -96,7 +95,7 @@ async def list_participations(
 
 @router.get("/organizers/{id}/events")
 async def list_organizer_events(
-    organizer_id: Annotated[UUID, Path(alias="id")],
+    organizer_id: PathId,
     page: PageQuery,
     session: DatabaseSession,
     viewer: OptionalUser,

@@ -3,8 +3,8 @@ from fastapi import APIRouter
 from hereabouts.auth.dependencies import CurrentUser
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import declare_errors
+from hereabouts.core.path import PathId
 from hereabouts.events.errors import EventNotFoundError
-from hereabouts.events.path import EventIdPath
 from hereabouts.events.service import get_published_event
 from hereabouts.favorites import service
 from hereabouts.favorites.schemas import FavoriteState
@@ -16,7 +16,7 @@ NOT_FOUND = declare_errors(EventNotFoundError)
 
 @router.post("/events/{id}/favorite", responses=NOT_FOUND)
 async def add_favorite(
-    event_id: EventIdPath, session: DatabaseSession, user: CurrentUser
+    event_id: PathId, session: DatabaseSession, user: CurrentUser
 ) -> FavoriteState:
     event = await get_published_event(session, event_id)
     state = await service.add_favorite(session, user, event)
@@ -26,7 +26,7 @@ async def add_favorite(
 
 @router.delete("/events/{id}/favorite", responses=NOT_FOUND)
 async def remove_favorite(
-    event_id: EventIdPath, session: DatabaseSession, user: CurrentUser
+    event_id: PathId, session: DatabaseSession, user: CurrentUser
 ) -> FavoriteState:
     event = await get_published_event(session, event_id)
     state = await service.remove_favorite(session, user.id, event.id)
@@ -35,7 +35,7 @@ async def remove_favorite(
 
 
 @router.post("/events/{id}/skip", status_code=204, responses=NOT_FOUND)
-async def add_skip(event_id: EventIdPath, session: DatabaseSession, user: CurrentUser) -> None:
+async def add_skip(event_id: PathId, session: DatabaseSession, user: CurrentUser) -> None:
     """Omits the event from the card stack only."""
     event = await get_published_event(session, event_id)
     await service.add_skip(session, user.id, event.id)
@@ -43,7 +43,7 @@ async def add_skip(event_id: EventIdPath, session: DatabaseSession, user: Curren
 
 
 @router.delete("/events/{id}/skip", status_code=204)
-async def remove_skip(event_id: EventIdPath, session: DatabaseSession, user: CurrentUser) -> None:
+async def remove_skip(event_id: PathId, session: DatabaseSession, user: CurrentUser) -> None:
     await service.remove_skip(session, user.id, event_id)
     await session.commit()
 
