@@ -1,5 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {Platform, Text} from 'react-native';
+import {Text} from 'react-native';
 
 import {MapView} from '../../src/platform/map/MapView';
 import {Marker} from '../../src/platform/map/Marker';
@@ -23,7 +23,6 @@ function renderMap(props) {
 
 afterEach(() => {
   jest.useRealTimers();
-  jest.restoreAllMocks();
 });
 
 test('reports a positive longitude span across the antimeridian', async () => {
@@ -87,11 +86,11 @@ test.each([
   ['android', 'key', true],
   ['ios', '', true],
 ])('on %s with map key "%s", isAvailable is %s', (os, key, expected) => {
-  jest.replaceProperty(Platform, 'OS', os);
   jest.isolateModules(() => {
-    jest.doMock('react-native', () => ({Platform}));
+    jest.doMock('react-native', () => ({Platform: {OS: os}}));
     jest.doMock('react-native-config', () => ({GOOGLE_MAPS_API_KEY: key}));
     jest.doMock('../../src/platform/map/MapView', () => ({MapView}));
+    jest.doMock('../../src/platform/map/Marker', () => ({Marker}));
 
     expect(require('../../src/platform/map').map.isAvailable).toBe(expected);
   });

@@ -1,3 +1,5 @@
-export const tabScreens = {};
+import {MapScreen} from './MapScreen';
+
+export const tabScreens = {Map: MapScreen};
 export const publicScreens = {};
 export const memberScreens = {};
