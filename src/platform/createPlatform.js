@@ -1,10 +1,10 @@
 import {Linking} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
-import LinearGradient from 'react-native-linear-gradient';
 
 import {CachedImage, prefetchImages} from './CachedImage';
 import {DateTimePicker} from './DateTimePicker';
 import {files} from './files';
+import {Gradient} from './Gradient';
 import {haptics} from './haptics';
 import {imagePicker} from './imagePicker';
 import {location} from './location';
@@ -23,7 +23,7 @@ export function createPlatform({apiUrl, signIn}) {
     tokenStorage,
     location,
     map,
-    Gradient: LinearGradient,
+    Gradient,
     CachedImage,
     prefetchImages,
     DateTimePicker,
