@@ -5,7 +5,8 @@ from datetime import datetime, timedelta
 from dev.seed.catalog import DrawSpec, EventSpec, build_seed_id
 from dev.seed.context import SeedContext
 from hereabouts.coins.models import CoinReason, CoinTransaction
-from hereabouts.draws.models import Draw, DrawEntry, DrawStatus
+from hereabouts.draws.models import Draw, DrawCancelReason, DrawEntry, DrawStatus
+from hereabouts.draws.redemption import generate_redemption_code
 from hereabouts.draws.winning_number import SEED_SIZE_BYTES, compute_winning_number, hash_seed
 from hereabouts.events.models import Event, EventStatus
 from hereabouts.users.models import User
@@ -105,7 +106,7 @@ def refund_entries(
     context: SeedContext, draw: Draw, entries: dict[User, DrawEntry], cancelled_at: datetime
 ) -> None:
     draw.status = DrawStatus.CANCELLED
-    draw.cancel_reason = "The event was cancelled."
+    draw.cancel_reason = DrawCancelReason.EVENT_CANCELLED
     draw.resolved_at = cancelled_at
     for user, entry in entries.items():
         cost = entry.count * draw.entry_cost
@@ -128,5 +129,5 @@ def pick_winner(
             break
     draw.status = DrawStatus.DRAWN
     draw.winner_user_id = winner.id
-    draw.redemption_code = "K7QM4XPD"
+    draw.redemption_code = generate_redemption_code()
     draw.resolved_at = draw.closes_at

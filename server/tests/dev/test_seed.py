@@ -11,6 +11,18 @@ from hereabouts.draws.models import Draw, DrawStatus
 from hereabouts.draws.winning_number import compute_winning_number, hash_seed
 from hereabouts.events.models import Event, EventStatus, EventView
 from hereabouts.favorites.models import Favorite
+from hereabouts.maintenance.reconciliation import find_discrepancies
+from hereabouts.users.models import User
+
+PARTICIPANT_LIST_PATHS = [
+    "/events",
+    "/me/coin-transactions",
+    "/me/entries",
+    "/me/favorites",
+    "/me/follows",
+    "/me/notifications",
+    "/me/participations",
+]
 
 
 @pytest.fixture
@@ -35,6 +47,31 @@ async def test_seed_has_events_in_every_status(run_seed, session):
     await run_seed()
 
     assert set(await session.scalars(select(Event.status))) == set(EventStatus)
+
+
+async def test_counters_and_ledger_reconcile(run_seed, session):
+    await run_seed()
+
+    assert await find_discrepancies(session) == []
+
+
+@pytest.mark.parametrize(
+    ("subject", "paths"),
+    [
+        ("participant", PARTICIPANT_LIST_PATHS),
+        ("organizer", ["/me/events", "/me/notifications"]),
+        ("moderator", ["/moderation/events", "/moderation/reports"]),
+    ],
+)
+async def test_lists_of_each_test_account_have_content(
+    run_seed, session, client, authorize, subject, paths
+):
+    await run_seed()
+    headers = await authorize(await session.get(User, build_seed_id("users", subject)))
+
+    for path in paths:
+        response = await client.get(path, headers=headers)
+        assert response.json()["items"], path
 
 
 async def test_finished_draws_are_verifiable(run_seed, session):

@@ -19,10 +19,9 @@ export function EventHero({event, isPreview}) {
   const [width, setWidth] = useState(useWindowDimensions().width);
   const [pageIndex, setPageIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState(null);
-  const {images, coverUrl} = event;
+  const {images, imageCardUrls = images} = event;
   const size = {width, height: isPreview ? PREVIEW_HEIGHT : heroHeight};
-  // The list has already loaded the cover, so it shows without a delay.
-  const pageUrls = [coverUrl ?? images[0], ...images.slice(1)];
+  const pageUrls = images.length > 0 ? imageCardUrls : [event.coverUrl];
 
   return (
     <View
