@@ -9,11 +9,13 @@ from pydantic import ValidationError
 from sqlalchemy import NullPool
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.account.deletion import request_deletion
 from hereabouts.core.database import create_database_engine, create_session_factory
 from hereabouts.core.settings import DatabaseSettings
 from hereabouts.maintenance.reconciliation import find_discrepancies
 from hereabouts.migrations.commands import upgrade_database
 from hereabouts.moderation import roles
+from hereabouts.users.lookup import AccountError, find_user_id
 
 ResultT = TypeVar("ResultT")
 
@@ -33,7 +35,7 @@ def run_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> 
 
     try:
         return asyncio.run(run_operation())
-    except roles.RoleChangeError as error:
+    except AccountError as error:
         raise click.ClickException(str(error)) from None
 
 
@@ -61,6 +63,18 @@ def reconcile_totals() -> None:
     if discrepancies:
         raise SystemExit(1)
     click.echo("No discrepancies.")
+
+
+@main.command("delete-account")
+@click.argument("account")
+@click.option("--yes", "is_confirmed", is_flag=True, help="Do not ask for confirmation.")
+def delete_account(account: str, is_confirmed: bool) -> None:
+    """Request the deletion of ACCOUNT, a user id or email, on its owner's behalf."""
+    user_id = run_transaction(lambda session: find_user_id(session, account))
+    if not is_confirmed:
+        click.confirm(f"Delete user {user_id}? This cannot be undone.", abort=True)
+    run_transaction(lambda session: request_deletion(session, user_id))
+    click.echo(f"User {user_id} is hidden. The worker removes their data.")
 
 
 @main.group("moderator")

@@ -5,9 +5,7 @@ from uuid import UUID
 from hereabouts.core.schemas import Schema
 from hereabouts.media.sizes import MediaSize
 from hereabouts.media.urls import build_optional_media_url
-from hereabouts.users.models import User
-
-DELETED_USER_NAME = "Former member"
+from hereabouts.users.models import FORMER_MEMBER_NAME, User
 
 
 class UserSummary(Schema):
@@ -18,6 +16,6 @@ class UserSummary(Schema):
 
 def build_user_summary(user: User) -> UserSummary:
     if user.deletion_requested_at is not None:
-        return UserSummary(id=user.id, display_name=DELETED_USER_NAME, photo_url=None)
+        return UserSummary(id=user.id, display_name=FORMER_MEMBER_NAME, photo_url=None)
     photo_url = build_optional_media_url(user.photo_key, MediaSize.THUMBNAIL)
     return UserSummary(id=user.id, display_name=user.display_name, photo_url=photo_url)

@@ -15,8 +15,8 @@ REVERSING_ACTIONS = {
     ModerationAction.SUSPEND_USER: ModerationAction.REINSTATE_USER,
 }
 
-Author = aliased(User)
-Moderator = aliased(User)
+Author = aliased(User, name="author")
+Moderator = aliased(User, name="moderator")
 LaterDecision = aliased(ModerationDecision)
 
 IS_TARGET_HIDDEN = exists().where(Review.id == ModerationDecision.target_id, Review.hidden)
@@ -35,7 +35,7 @@ IS_REVERSIBLE = and_(
     ~IS_SUPERSEDED,
 )
 SELECT_DECISIONS = (
-    select(ModerationDecision, Author, Moderator, IS_REVERSIBLE)
+    select(ModerationDecision, Author, Moderator, IS_REVERSIBLE.label("is_reversible"))
     .join(Author, Author.id == ModerationDecision.target_user_id)
     .join(Moderator, Moderator.id == ModerationDecision.moderator_id)
 )
