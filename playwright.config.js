@@ -18,7 +18,8 @@ module.exports = defineConfig({
   timeout: 90_000,
   expect: {timeout: 20_000},
   use: {
-    baseURL: `http://127.0.0.1:${process.env.METRO_PORT}`,
+    // Metro accepts browser requests from localhost only, not from 127.0.0.1.
+    baseURL: `http://localhost:${process.env.METRO_PORT}`,
     viewport: {width: 390, height: 844},
     locale: 'en-US',
     timezoneId: 'America/Chicago',

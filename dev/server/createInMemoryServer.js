@@ -67,7 +67,8 @@ function buildResponse(operation, result) {
   const status = isError
     ? result.status
     : Number(Object.keys(operation.responses).find(code => code[0] === '2'));
-  if (!operation.responses[status]) {
+  // A crash or a proxy can answer any route with a 5xx.
+  if (!operation.responses[status] && status < 500) {
     throw new Error(`status ${status} is not declared`);
   }
   const schema = getJsonSchema(operation.responses[status]);

@@ -4,7 +4,7 @@ const HOUR_MS = 60 * 60 * 1000;
 const TIME_ZONE = 'America/Chicago';
 
 function getApiUrl() {
-  return `http://127.0.0.1:${process.env.API_PORT}`;
+  return `http://localhost:${process.env.API_PORT}`;
 }
 
 /** Returns the ISO instant `hours` from now, on a whole minute. */

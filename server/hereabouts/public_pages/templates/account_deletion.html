@@ -3,8 +3,8 @@
 {% block text %}
 <ol>
   <li>Open Hereabouts and sign in.</li>
-  <li>Go to <strong>Profile</strong>, then <strong>Privacy and data</strong>.</li>
-  <li>Choose <strong>Delete account</strong> and confirm.</li>
+  <li>Go to <strong>Profile</strong>, then <strong>Privacy and your data</strong>.</li>
+  <li>Choose <strong>Delete my account</strong> and confirm.</li>
 </ol>
 <p>If you no longer have the app, write to <a href="mailto:{{ operator_email }}?subject=Delete%20my%20Hereabouts%20account">{{ operator_email }}</a> from the address that you signed in with.</p>
 <h2>What happens right away</h2>
