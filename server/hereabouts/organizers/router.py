@@ -8,6 +8,7 @@ from hereabouts.auth.dependencies import OrganizerUser
 from hereabouts.core.dependencies import AppSessionFactory, DatabaseSession
 from hereabouts.core.errors import ForbiddenError, declare_errors
 from hereabouts.core.pagination import Page, PageQuery
+from hereabouts.core.path import PathId
 from hereabouts.core.schemas import Text
 from hereabouts.events.models import Event
 from hereabouts.events.ownership import OWN_EVENT_ERRORS, get_own_event
@@ -25,9 +26,7 @@ CHECK_IN_ERRORS = declare_errors(*OWN_EVENT_ERRORS, ParticipantNotFoundError)
 router = APIRouter(tags=["Organizers"])
 
 
-async def get_path_organizer(
-    organizer_id: Annotated[UUID, Path(alias="id")], user: OrganizerUser
-) -> User:
+async def get_path_organizer(organizer_id: PathId, user: OrganizerUser) -> User:
     if organizer_id != user.id:
         raise ForbiddenError("Only that organizer can see this.")
     return user

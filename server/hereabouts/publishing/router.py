@@ -7,9 +7,9 @@ from hereabouts.auth.dependencies import OrganizerUser
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import ForbiddenError, RateLimitedError, declare_errors
 from hereabouts.core.pagination import Page, PageQuery
+from hereabouts.core.path import PathId
 from hereabouts.events.models import Event
 from hereabouts.events.ownership import OWN_EVENT_ERRORS, get_own_event, lock_own_event
-from hereabouts.events.path import EventIdPath
 from hereabouts.publishing import announcements, cancellation, duplication, editing, submission
 from hereabouts.publishing.errors import (
     AnnouncementLimitError,
@@ -32,7 +32,7 @@ router = APIRouter(tags=["Publishing"])
 
 
 async def lock_path_event(
-    event_id: EventIdPath, session: DatabaseSession, organizer: OrganizerUser
+    event_id: PathId, session: DatabaseSession, organizer: OrganizerUser
 ) -> Event:
     return await lock_own_event(session, organizer, event_id)
 
@@ -56,7 +56,7 @@ async def list_own_events(
 
 @router.get("/me/events/{id}", responses=declare_errors(*OWN_EVENT_ERRORS))
 async def get_managed_event(
-    event_id: EventIdPath, session: DatabaseSession, organizer: OrganizerUser
+    event_id: PathId, session: DatabaseSession, organizer: OrganizerUser
 ) -> ManagedEvent:
     event = await get_own_event(session, organizer, event_id)
     return await load_managed_event(session, event.id)
