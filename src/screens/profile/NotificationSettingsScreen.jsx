@@ -2,11 +2,13 @@ import {
   Header,
   ListCard,
   ListRow,
+  Notice,
   OfflineBanner,
   Screen,
   ScreenScrollView,
 } from '../../components/ui';
 import {useNotificationPreferences} from '../../hooks/useNotificationPreferences';
+import {usePushPermission} from '../../hooks/useNotifications';
 import {Footnote} from './Footnote';
 import {SwitchRow} from './SwitchRow';
 
@@ -30,12 +32,20 @@ const PREFERENCE_ROWS = {
 
 export function NotificationSettingsScreen({navigation}) {
   const {preferences, setPreference} = useNotificationPreferences();
+  const {isDenied, enablePush} = usePushPermission();
 
   return (
     <Screen>
       <Header title="Notifications" onBack={navigation.goBack} />
       <ScreenScrollView>
         <OfflineBanner />
+        {isDenied && (
+          <Notice
+            icon="notifications-off-outline"
+            message="Notifications are off for Hereabouts on this phone."
+            action={{label: 'Turn on', onPress: enablePush}}
+          />
+        )}
         <ListCard>
           {Object.entries(PREFERENCE_ROWS).map(([name, rowProps]) => (
             <SwitchRow
