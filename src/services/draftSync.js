@@ -1,3 +1,4 @@
+import {ValidationError} from 'yup';
 import {
   buildChanges,
   buildDraftBase,
@@ -5,6 +6,7 @@ import {
   buildRequestBody,
   hasChanges,
 } from '../utils/eventForm';
+import {draftSchema} from '../utils/eventSchema';
 import {ApiError} from './ApiError';
 import {loadDrafts, removeDraft, storeDraft} from './draftStore';
 import {createEvent, fetchOwnEvent, updateEvent} from './publishingService';
@@ -68,6 +70,19 @@ export function isAutoSynced({base}) {
   return !base || base.status === 'draft';
 }
 
+/** Return why `error` needs the user, or null if a later sync can succeed. */
+function getSyncError(error) {
+  if (ValidationError.isError(error)) {
+    return error.message;
+  }
+  if (!(error instanceof ApiError)) {
+    throw error;
+  }
+  return REFUSAL_STATUSES.includes(error.status)
+    ? (Object.values(error.fieldErrors ?? {})[0] ?? error.message)
+    : null;
+}
+
 async function pushStoredDrafts(userId, onSaved) {
   for (const draft of await loadDrafts(userId)) {
     if (
@@ -78,18 +93,15 @@ async function pushStoredDrafts(userId, onSaved) {
       continue;
     }
     try {
+      await draftSchema.validate(draft.values);
       onSaved(await pushDraft(draft));
       await removeDraft(userId, draft.id);
     } catch (error) {
-      if (!REFUSAL_STATUSES.includes(error.status)) {
-        // Not about this draft, which therefore waits for the next sync.
+      const syncError = getSyncError(error);
+      if (!syncError) {
         return;
       }
-      const [fieldError] = Object.values(error.fieldErrors ?? {});
-      await storeDraft(userId, {
-        ...draft,
-        syncError: fieldError ?? error.message,
-      });
+      await storeDraft(userId, {...draft, syncError});
     }
   }
 }

@@ -50,7 +50,12 @@ function serializeField(name, value) {
     case 'images':
       return {images: value.map(image => image.url)};
     case 'capacity':
-      return {capacity: value.trim() ? Number(value) : null};
+      // Other text stays text, so that it counts as a change and is kept.
+      return {
+        capacity: /^\s*\d+\s*$/.test(value)
+          ? Number(value)
+          : value.trim() || null,
+      };
     case 'startAt':
     case 'endAt':
       return {[name]: value && `${value}:00`};

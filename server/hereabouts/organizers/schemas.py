@@ -34,7 +34,7 @@ class EventPerformance(Schema):
 
 class Dashboard(Schema):
     totals: DashboardTotals
-    daily_joins: list[DailyJoins] = Field(min_length=1)
+    daily_joins: list[DailyJoins]
     join_change_percent: int | None = Field(
         description="The change from the 14 days before; null if those had no joins."
     )

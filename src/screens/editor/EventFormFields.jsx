@@ -8,7 +8,7 @@ import {
 } from '../../components/ui';
 import {spacing} from '../../theme';
 import {CategoryField} from './CategoryField';
-import {TEXT_LIMITS} from './eventSchema';
+import {TEXT_LIMITS} from '../../utils/eventSchema';
 import {ImagesField} from './ImagesField';
 import {PinField} from './PinField';
 import {ScheduleFields} from './ScheduleFields';

@@ -1,7 +1,7 @@
 import {useFormik} from 'formik';
 import {useRef} from 'react';
 import {getChangedFields} from '../../utils/eventForm';
-import {completeEventSchema, draftSchema} from './eventSchema';
+import {completeEventSchema, draftSchema} from '../../utils/eventSchema';
 
 const FORM_FIELD_NAMES = {lat: 'pin', lng: 'pin'};
 
