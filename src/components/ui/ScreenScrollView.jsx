@@ -16,6 +16,7 @@ export function ScreenScrollView({onRefresh, contentStyle, ...props}) {
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       showsVerticalScrollIndicator={false}
       refreshControl={refreshControl}
       style={styles.scrollView}
