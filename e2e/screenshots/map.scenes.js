@@ -32,7 +32,7 @@ defineScenes('map', [
   {
     name: 'map-venue-list',
     states: LOADED_STATES,
-    open: context => pressMarker(context, /at one venue/),
+    open: context => pressMarker(context, /^[3-9] events at one venue/),
   },
   {
     name: 'map-location-denied',

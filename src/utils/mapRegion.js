@@ -16,9 +16,9 @@ function createRegion({lat, lng}, requestedLngDelta, aspectRatio = 0.5) {
   return {lat, lng, latDelta, lngDelta};
 }
 
-export function createRegionOfWidth(center, widthKm, aspectRatio) {
+export function createRegionOfWidth(center, widthKm) {
   const kmPerLngDegree = KM_PER_DEGREE * getLongitudeScale(center.lat);
-  return createRegion(center, widthKm / kmPerLngDegree, aspectRatio);
+  return createRegion(center, widthKm / kmPerLngDegree);
 }
 
 export function scaleRegion(region, factor) {
@@ -38,8 +38,9 @@ export function panRegionToReveal(region, position, coveredFraction) {
   return createRegion(center, region.lngDelta);
 }
 
-export function createRegionAtZoom(center, zoom, mapWidth) {
-  return createRegion(center, (360 * mapWidth) / (TILE_SIZE_PX * 2 ** zoom));
+export function createRegionAtZoom(center, zoom, mapWidth, aspectRatio) {
+  const lngDelta = (360 * mapWidth) / (TILE_SIZE_PX * 2 ** zoom);
+  return createRegion(center, lngDelta, aspectRatio);
 }
 
 /** Return the Web Mercator zoom level of `region` on a map of `mapWidth`. */

@@ -6,6 +6,9 @@ import {TILE_SIZE_PX} from './mapRegion';
 const CLUSTER_RADIUS_PX = 56;
 // Pins that overlap at this zoom, about 50 m apart, count as one venue.
 const MAX_CLUSTER_ZOOM = 17;
+// Clusters exist per whole zoom level. The bias splits them slightly early,
+// rather than keeping markers together that are twice the radius apart.
+const ZOOM_BIAS = 0.25;
 
 /** Index the pins that have not ended at `now`. */
 export function buildClusterIndex(pins, now) {
@@ -49,8 +52,9 @@ function getExpansionZoom(index, {properties}) {
  * start order. `expansionZoom` is where it splits, or null if it cannot.
  */
 export function listClusters(index, {west, south, east, north}, zoom) {
+  const clusterZoom = Math.min(Math.floor(zoom + ZOOM_BIAS), MAX_CLUSTER_ZOOM);
   return index
-    .getClusters([west, south, east, north], Math.min(zoom, MAX_CLUSTER_ZOOM))
+    .getClusters([west, south, east, north], clusterZoom)
     .map(feature => {
       const [lng, lat] = feature.geometry.coordinates;
       const pins = listClusterPins(index, feature);

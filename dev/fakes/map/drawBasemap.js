@@ -10,11 +10,11 @@ const PALETTES = {
     road_major: '#FFFFFF',
   },
   dark: {
-    land: '#161E36',
-    park: '#17332F',
-    water: '#0A1730',
-    road_minor: '#222C4B',
-    road_major: '#334069',
+    land: '#0D1325',
+    park: '#122B28',
+    water: '#102A4C',
+    road_minor: '#182140',
+    road_major: '#28345A',
   },
 };
 const LINE_WIDTHS = {road_minor: 1, road_major: 2.2};

@@ -28,11 +28,7 @@ export const ClusterMarker = memo(function ClusterMarker({
       accessibilityLabel={buildLabel(cluster)}
       zIndex={cluster.isLive ? 1 : 0}
       onPress={() => onPress(cluster)}>
-      <MarkerBubble
-        pins={cluster.pins}
-        isLive={cluster.isLive}
-        isSelected={isSelected}
-      />
+      <MarkerBubble cluster={cluster} isSelected={isSelected} />
     </Marker>
   );
 }, arePropsEqual);

@@ -4,27 +4,33 @@ import {useTheme} from '../../context/ThemeContext';
 import {getCategory} from '../../data/categories';
 import {radii} from '../../theme';
 
-function getPalette({isLive, isSelected, isCluster}) {
+const MAX_FONT_SCALE = 1.2;
+
+function getPalette({isLive, isSelected, isVenue}) {
   if (isLive) {
     const border = isSelected ? 'accent' : 'white';
     return {fill: 'liveBackground', content: 'white', halo: 'liveHalo', border};
   }
-  const halo = isCluster || isSelected ? 'navyHalo' : 'transparent';
+  const halo = isVenue && !isSelected ? 'transparent' : 'navyHalo';
   return isSelected
     ? {fill: 'accent', content: 'onAccent', halo, border: 'white'}
     : {fill: 'navy', content: 'white', halo, border: 'white'};
 }
 
-/** The halo also leaves room for the shadow inside Android's marker bitmap. */
-export function MarkerBubble({pins, isLive, isSelected}) {
+/**
+ * One venue shows the category of its first event, and a cluster of venues its
+ * event count. The halo keeps shadow and badge inside Android's marker bitmap.
+ */
+export function MarkerBubble({cluster, isSelected}) {
   const {colors} = useTheme();
-  const isCluster = pins.length > 1;
-  const isLivePin = isLive && !isCluster;
+  const {pins, isLive, expansionZoom} = cluster;
+  const isVenue = expansionZoom === null;
   const {fill, content, halo, border} = getPalette({
     isLive,
     isSelected,
-    isCluster,
+    isVenue,
   });
+  const label = isVenue ? isLive && 'Live now' : String(pins.length);
 
   return (
     <View
@@ -33,31 +39,41 @@ export function MarkerBubble({pins, isLive, isSelected}) {
       <View
         style={[
           styles.bubble,
-          isCluster && styles.cluster,
-          isLivePin && styles.livePin,
+          isVenue ? isLive && styles.liveVenue : styles.cluster,
           {
             backgroundColor: colors[fill],
             borderColor: colors[border],
             boxShadow: `0px 2px 4px ${colors.navyHalo}`,
           },
         ]}>
-        {!isCluster && (
+        {isVenue && (
           <Icon
             name={getCategory(pins[0].categoryId).icon}
             size={17}
             color={content}
           />
         )}
-        {(isCluster || isLivePin) && (
+        {label && (
           <Text
-            variant={isCluster ? 'bodyStrong' : 'captionStrong'}
+            variant={isVenue ? 'captionStrong' : 'bodyStrong'}
             color={content}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.2}>
-            {isCluster ? pins.length : 'Live now'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {label}
           </Text>
         )}
       </View>
+      {isVenue && pins.length > 1 && (
+        <View
+          style={[
+            styles.badge,
+            {backgroundColor: colors.white, borderColor: colors[fill]},
+          ]}>
+          <Text variant="tab" color="navy" allowFontScaling={false}>
+            {pins.length}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -75,5 +91,17 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   cluster: {minWidth: 46, height: 46, paddingHorizontal: 4},
-  livePin: {paddingHorizontal: 10},
+  liveVenue: {paddingHorizontal: 10},
+  badge: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    minWidth: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+    borderWidth: 1.5,
+    borderRadius: radii.pill,
+  },
 });

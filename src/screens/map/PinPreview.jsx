@@ -24,6 +24,7 @@ export function PinPreview({pins, onClose}) {
         {
           maxHeight: height * MAX_LIST_HEIGHT_RATIO,
           backgroundColor: colors.background,
+          borderColor: colors.border,
         },
       ]}>
       {pins.length === 1 ? (
@@ -57,7 +58,12 @@ export function PinPreview({pins, onClose}) {
 }
 
 const styles = StyleSheet.create({
-  panel: {flexShrink: 1, borderRadius: radii.card, ...shadows.floating},
+  panel: {
+    flexShrink: 1,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    ...shadows.floating,
+  },
   header: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,

@@ -2,16 +2,14 @@ import {useCallback, useRef, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {
   createRegionAtZoom,
-  createRegionOfWidth,
   getRegionZoom,
   panRegionToReveal,
   scaleRegion,
 } from '../../utils/mapRegion';
 
-const HOME_WIDTH_KM = 7;
+// About 7 km across on a phone.
+const HOME_ZOOM = 12.8;
 const ZOOM_OUT_FACTOR = 4;
-// Keeps rounding in the map's reported span from undoing a cluster's split.
-const EXPANSION_ZOOM_MARGIN = 0.3;
 
 /**
  * Track the visible region of a MapView that receives `mapProps`. `zoomTo` and
@@ -22,10 +20,10 @@ export function useMapCamera(center) {
   const mapRef = useRef(null);
   // An estimate, so that pins load before the map reports its region.
   const [region, setRegion] = useState(() =>
-    createRegionOfWidth(center, HOME_WIDTH_KM, height / width),
+    createRegionAtZoom(center, HOME_ZOOM, width, height / width),
   );
   const regionRef = useRef(region);
-  const homeRegion = createRegionOfWidth(center, HOME_WIDTH_KM);
+  const homeRegion = createRegionAtZoom(center, HOME_ZOOM, width);
 
   function handleRegionChange(nextRegion) {
     regionRef.current = nextRegion;
@@ -34,9 +32,7 @@ export function useMapCamera(center) {
 
   const zoomTo = useCallback(
     (position, zoom) =>
-      mapRef.current.animateToRegion(
-        createRegionAtZoom(position, zoom + EXPANSION_ZOOM_MARGIN, width),
-      ),
+      mapRef.current.animateToRegion(createRegionAtZoom(position, zoom, width)),
     [width],
   );
 
