@@ -1,10 +1,9 @@
-from uuid import UUID
-
 from fastapi import APIRouter, status
 
 from hereabouts.auth.dependencies import CurrentUser
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.pagination import Page, PageQuery
+from hereabouts.core.path import PathId
 from hereabouts.notifications import push, service
 from hereabouts.notifications.schemas import DuePushList, NotificationResponse, UnreadCount
 
@@ -29,9 +28,9 @@ async def mark_all_notifications_read(session: DatabaseSession, user: CurrentUse
     await session.commit()
 
 
-@router.post("/notifications/{notification_id}/read", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/notifications/{id}/read", status_code=status.HTTP_204_NO_CONTENT)
 async def mark_notification_read(
-    session: DatabaseSession, user: CurrentUser, notification_id: UUID
+    session: DatabaseSession, user: CurrentUser, notification_id: PathId
 ) -> None:
     await service.mark_notifications_read(session, user.id, notification_id)
     await session.commit()
@@ -44,9 +43,9 @@ async def list_due_pushes(session: DatabaseSession, user: CurrentUser) -> DuePus
     return DuePushList(items=pushes_by_user_id.get(user.id, []))
 
 
-@router.post("/pushes/{notification_id}/acknowledgement", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/pushes/{id}/acknowledgement", status_code=status.HTTP_204_NO_CONTENT)
 async def acknowledge_push(
-    session: DatabaseSession, user: CurrentUser, notification_id: UUID
+    session: DatabaseSession, user: CurrentUser, notification_id: PathId
 ) -> None:
     await push.acknowledge_push(session, user.id, notification_id)
     await session.commit()

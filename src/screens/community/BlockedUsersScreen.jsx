@@ -13,7 +13,7 @@ export function BlockedUsersScreen({navigation}) {
 
   return (
     <Screen>
-      <Header title="Blocked people" onBack={navigation.goBack} />
+      <Header title="Blocked accounts" onBack={navigation.goBack} />
       <PagedList
         query={query}
         skeleton={<ListSkeleton imageSize={52} />}

@@ -16,7 +16,7 @@ export function DecisionCard({decision}) {
   const reversal = MODERATION_ACTIONS[reversingAction];
 
   return (
-    <Card style={styles.card}>
+    <Card role="article" style={styles.card}>
       <Row gap={spacing.sm} isWrapping style={styles.heading}>
         <Badge label={pastLabel} tone={tone} />
         <Text variant="caption" color="textSecondary">

@@ -33,7 +33,7 @@ export function ReportCard({report}) {
     <TargetPreview targetType={targetType} author={author} content={content} />
   );
   return (
-    <Card style={styles.card}>
+    <Card role="article" style={styles.card}>
       <Row gap={spacing.sm} isWrapping>
         <Badge label={TARGET_LABELS[targetType]} />
         <Badge
