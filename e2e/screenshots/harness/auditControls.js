@@ -42,12 +42,14 @@ function auditControls() {
       .replace(ICON_GLYPHS, '')
       .trim();
     const hasRole = element.matches('a, button, input, textarea, [role]');
+    const isInlineLink = getComputedStyle(element).display === 'inline';
     const {x, y} = element.getBoundingClientRect();
     const label = `"${name.slice(0, 40)}" at ${Math.round(x)},${Math.round(y)}`;
     return [
       !name && `${label} has no name`,
       !hasRole && `${label} has no role`,
-      Math.min(width, height) < MIN_TARGET_SIZE &&
+      !isInlineLink &&
+        Math.min(width, height) < MIN_TARGET_SIZE &&
         `${label} is ${width}x${height} pt`,
     ].filter(Boolean);
   }

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+import httpx
 import pytest
 
 from dev.smtp_sink import SmtpSink
@@ -20,6 +21,7 @@ class Deployment:
     apis: list[ApiProcess]
     workers: list[CeleryProcess]
     beat: CeleryProcess
+    smtp_sink: SmtpSink
 
 
 @pytest.fixture(scope="session")
@@ -36,6 +38,12 @@ def database_url(postgres):
 
 
 @pytest.fixture
+async def http_client():
+    async with httpx.AsyncClient(timeout=30) as client:
+        yield client
+
+
+@pytest.fixture
 def rate_limit_multiplier():
     return 1
 
@@ -46,7 +54,8 @@ async def deployment(postgres, settings, app, session_factory, rate_limit_multip
     with ExitStack() as stack:
         redis = stack.enter_context(RedisInstance(tmp_path))
         smtp_port = find_free_port()
-        stack.enter_context(SmtpSink().listen(smtp_port))
+        smtp_sink = SmtpSink()
+        stack.enter_context(smtp_sink.listen(smtp_port))
         environment = build_environment(
             settings,
             celery_broker_url=f"{redis.url}/0",
@@ -69,6 +78,6 @@ async def deployment(postgres, settings, app, session_factory, rate_limit_multip
             stack.enter_context(ApiProcess(environment, tmp_path / f"{name}.log"))
             for name in ("api-1", "api-2")
         ]
-        yield Deployment(postgres, redis, apis, workers, beat)
+        yield Deployment(postgres, redis, apis, workers, beat, smtp_sink)
     # The test may have ended the connections in this process's own pool.
     await app.state.engine.dispose()

@@ -84,10 +84,17 @@ class ManagedProcess:
 
 
 class ApiProcess(ManagedProcess):
-    def __init__(self, environment, log_path, python=sys.executable, **popen_options):
+    def __init__(
+        self,
+        environment,
+        log_path,
+        python=sys.executable,
+        factory="hereabouts.main:create_app",
+        **popen_options,
+    ):
         port = find_free_port()
         self.url = f"http://127.0.0.1:{port}"
-        command = [python, "-m", "uvicorn", "--factory", "hereabouts.main:create_app"]
+        command = [python, "-m", "uvicorn", "--factory", factory]
         environment = environment | {"PYTHONUNBUFFERED": "1"}
         super().__init__([*command, f"--port={port}"], log_path, env=environment, **popen_options)
 

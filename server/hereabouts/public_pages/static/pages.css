@@ -66,12 +66,12 @@ header > *, main, footer { max-width: 600px; margin-inline: auto; }
 .hero p { color: var(--header-text-secondary); }
 
 main { display: grid; gap: 16px; width: calc(100% - 32px); margin-top: -72px; }
-footer { display: flex; flex-wrap: wrap; justify-content: center; gap: 0 20px; padding: 16px 16px 32px; color: var(--text-secondary); font-size: 0.85rem; }
-footer a { padding-block: 12px; }
+footer { display: flex; flex-wrap: wrap; justify-content: center; gap: 0 4px; padding: 16px 16px 32px; color: var(--text-secondary); font-size: 0.85rem; }
+footer a { padding: 13px 8px; }
 
 .card { display: grid; gap: 16px; padding: 16px; overflow: hidden; border-radius: 20px; background: var(--surface); box-shadow: 0 4px 16px rgb(23 32 58 / 8%); }
 .centered { justify-items: center; padding-block: 32px; text-align: center; }
-.cover { width: calc(100% + 32px); margin: -16px -16px 0; aspect-ratio: 4 / 3; max-height: 360px; object-fit: cover; }
+.cover { width: calc(100% + 32px); margin: -16px -16px 0; aspect-ratio: 4 / 3; max-height: 360px; object-fit: cover; object-position: 50% 25%; }
 .inactive { filter: grayscale(1); }
 .secondary { color: var(--text-secondary); }
 .user-text { white-space: pre-line; }
