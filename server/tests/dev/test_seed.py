@@ -67,7 +67,7 @@ async def test_lists_of_each_test_account_have_content(
     run_seed, session, client, authorize, subject, paths
 ):
     await run_seed()
-    headers = await authorize(await session.get(User, build_seed_id("users", subject)))
+    headers = authorize(await session.get(User, build_seed_id("users", subject)))
 
     for path in paths:
         response = await client.get(path, headers=headers)
