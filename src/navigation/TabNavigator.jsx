@@ -1,5 +1,4 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {Screen} from '../components/ui';
 import {useOrganizerMode} from '../hooks/useOrganizerMode';
 import {tabScreens} from './screens';
 import {TabBar} from './TabBar';
@@ -34,9 +33,7 @@ export function TabNavigator() {
         <Tab.Screen
           key={name}
           name={name}
-          // Drops Profile's state too, so that a mode opens on its first tab.
-          navigationKey={isOrganizerMode ? 'organizer' : 'participant'}
-          component={tabScreens[name] ?? Screen}
+          component={tabScreens[name]}
           options={options}
         />
       ))}

@@ -3,7 +3,7 @@ import {Image, StyleSheet, View} from 'react-native';
 import {radii, shadows, spacing} from '../../theme';
 
 const MAX_POSTER_HEIGHT = 250;
-const MIN_POSTER_HEIGHT = 72;
+const MIN_POSTER_HEIGHT = 56;
 
 // Listed back to front. `offset` is a fraction of the front poster's height.
 const POSTERS = [
@@ -30,7 +30,7 @@ const POSTERS = [
 /** Three posters, sized to the room that the sign-in sheet leaves. */
 export function PosterFan() {
   const [availableHeight, setAvailableHeight] = useState(0);
-  const height = Math.min(MAX_POSTER_HEIGHT, availableHeight - 2 * spacing.xl);
+  const height = Math.min(MAX_POSTER_HEIGHT, availableHeight * 0.8);
 
   return (
     <View

@@ -34,7 +34,9 @@ function getFailureMessage(error, provider) {
 
 /** The navigator removes this screen once the user is signed in. */
 export function SignInScreen({navigation}) {
-  const {colors} = useTheme();
+  const {colors, isDark} = useTheme();
+  // The dark surface is too close to the header's navy to read as a sheet.
+  const sheetColor = isDark ? colors.background : colors.surface;
   const {top} = useSafeAreaInsets();
   const barOffset = useBarOffset();
   const {signIn} = useAuth();
@@ -61,7 +63,7 @@ export function SignInScreen({navigation}) {
           style={[
             styles.sheet,
             {
-              backgroundColor: colors.surface,
+              backgroundColor: sheetColor,
               paddingBottom: barOffset - spacing.sm,
             },
           ]}>
@@ -97,7 +99,7 @@ export function SignInScreen({navigation}) {
           <View>
             <Button
               label={isGuest ? 'Not now' : 'Look around first'}
-              variant="surface"
+              variant="text"
               isSmall
               onPress={() => (isGuest ? navigation.goBack() : setIsGuest(true))}
             />

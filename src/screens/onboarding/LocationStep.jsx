@@ -3,6 +3,7 @@ import {Button} from '../../components/ui';
 import {useLocation} from '../../context/LocationContext';
 import {BenefitList} from './BenefitList';
 import {OnboardingStep} from './OnboardingStep';
+import {OrbitIllustration} from './OrbitIllustration';
 
 const BENEFITS = [
   {
@@ -45,7 +46,8 @@ export function LocationStep({step}) {
         isPending: status === 'locating',
         onPress: handleUseLocation,
       }}>
-      <BenefitList illustration="map" benefits={BENEFITS} />
+      <OrbitIllustration name="pushpin" />
+      <BenefitList benefits={BENEFITS} />
       <Button
         label="Choose a city instead"
         variant="text"

@@ -1,6 +1,7 @@
 import {usePlatform} from '../../context/PlatformContext';
 import {BenefitList} from './BenefitList';
 import {OnboardingStep} from './OnboardingStep';
+import {OrbitIllustration} from './OrbitIllustration';
 
 const BENEFITS = [
   {
@@ -32,7 +33,8 @@ export function NotificationsStep({step}) {
         icon: 'notifications',
         onPress: () => push.requestPermission().finally(step.onNext),
       }}>
-      <BenefitList illustration="bell" benefits={BENEFITS} />
+      <OrbitIllustration name="bell" />
+      <BenefitList benefits={BENEFITS} />
     </OnboardingStep>
   );
 }
