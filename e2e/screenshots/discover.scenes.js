@@ -1,3 +1,4 @@
+const {getTopCard} = require('../support/discoverLocators');
 const {defineScenes} = require('./harness/defineScenes');
 
 const FEED_PATH = /^\/events$/;
@@ -33,7 +34,7 @@ defineScenes('discover', [
     name: 'cards-dragging',
     states: ['loaded'],
     async open({page}) {
-      await page.getByTestId('swipe-card').last().hover();
+      await getTopCard(page).hover();
       await page.mouse.down();
       await page.mouse.move(310, 420, {steps: 8});
     },

@@ -1,17 +1,16 @@
-import {usePlatform} from '../context/PlatformContext';
-import {fetchCalendarFile} from '../services/eventService';
-import {useApiMutation} from './useApiMutation';
+import {showToast} from '../utils/toast';
+import {useIsOnline} from './useIsOnline';
+import {useOpenWebPage} from './useOpenWebPage';
 
-/** A mutation that passes the event's iCalendar file to the share sheet. */
-export function useAddToCalendar(event) {
-  const {files, share} = usePlatform();
-  return useApiMutation({
-    mutationFn: async () => {
-      const text = await fetchCalendarFile(event.id);
-      const path = await files.writeCacheFile('event.ics', text);
-      const mimeType = 'text/calendar';
-      await share.shareFile({path, mimeType, title: event.title});
-    },
-    offlineMessage: 'Connect to add this to your calendar.',
-  });
+/**
+ * Return a function that opens the event's iCalendar file. The browser hands it
+ * to the calendar app, which the share sheet of neither platform offers.
+ */
+export function useAddToCalendar(eventId) {
+  const isOnline = useIsOnline();
+  const openWebPage = useOpenWebPage();
+  return () =>
+    isOnline
+      ? openWebPage(`/events/${eventId}/calendar.ics`)
+      : showToast('Connect to add this to your calendar.');
 }

@@ -26,10 +26,6 @@ export function fetchEvent(eventId, options) {
   return fetchResource(`/events/${eventId}`, options);
 }
 
-export function fetchCalendarFile(eventId) {
-  return fetchResource(`/events/${eventId}/calendar.ics`);
-}
-
 export function fetchSavedEvents(options) {
   return fetchResource('/me/favorites', options);
 }

@@ -26,6 +26,11 @@ export function getAvailability(event, now) {
   return countFreeSpots(event) <= 0 ? 'full' : 'open';
 }
 
+/** Whether the event has a public page, as it has once it was published. */
+export function isPublic({status, hasChangesInReview}) {
+  return ['published', 'cancelled'].includes(status) || hasChangesInReview;
+}
+
 function countFreeSpots({capacity, joinCount}) {
   return (capacity ?? Infinity) - joinCount;
 }

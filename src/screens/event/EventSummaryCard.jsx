@@ -4,7 +4,7 @@ import {getCategory} from '../../data/categories';
 import {useDistanceText} from '../../hooks/useDistanceText';
 import {useNow} from '../../hooks/useNow';
 import {spacing} from '../../theme';
-import {getAvailabilityBadge} from '../../utils/eventAvailability';
+import {getAvailabilityBadge, isPublic} from '../../utils/eventAvailability';
 import {isLive} from '../../utils/eventTime';
 import {joinDetails} from '../../utils/format';
 import {FactRow} from './FactRow';
@@ -31,7 +31,10 @@ export function EventSummaryCard({event, isPreview}) {
         {event.title || 'Untitled event'}
       </Text>
       {event.startAt && event.endAt ? (
-        <ScheduleRow event={event} hasCalendarButton={!isPreview} />
+        <ScheduleRow
+          event={event}
+          hasCalendarButton={!isPreview && isPublic(event)}
+        />
       ) : null}
       {event.venueName ? (
         <FactRow

@@ -6,6 +6,7 @@ import {usePlatform} from '../../context/PlatformContext';
 import {useTheme} from '../../context/ThemeContext';
 import {useShareEvent} from '../../hooks/useShareEvent';
 import {sizes, spacing} from '../../theme';
+import {isPublic} from '../../utils/eventAvailability';
 import {HERO_OVERLAP, useHeroHeight} from './EventHero';
 import {EventMenuButton} from './EventMenuButton';
 
@@ -57,7 +58,7 @@ export function EventTopBar({event, scrollY, onBack}) {
           icon="share-outline"
           label="Share"
           variant="image"
-          disabled={!event.shareUrl}
+          disabled={!event.shareUrl || !isPublic(event)}
           onPress={() => shareEvent(event)}
         />
         {!event.isOwn && <EventMenuButton event={event} onBlocked={onBack} />}

@@ -8,7 +8,7 @@ import {FactRow} from './FactRow';
 
 export function ScheduleRow({event, hasCalendarButton}) {
   const now = useNow();
-  const calendarMutation = useAddToCalendar(event);
+  const addToCalendar = useAddToCalendar(event.id);
   const {dateLine, timeLine} = formatEventSchedule(event);
   // The file of a cancelled event marks an existing entry as cancelled.
   const calendarLabel =
@@ -32,8 +32,7 @@ export function ScheduleRow({event, hasCalendarButton}) {
         <IconButton
           icon="calendar-outline"
           label={calendarLabel}
-          disabled={calendarMutation.isPending}
-          onPress={() => calendarMutation.mutate()}
+          onPress={addToCalendar}
         />
       )}
     </FactRow>

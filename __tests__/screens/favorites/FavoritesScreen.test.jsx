@@ -1,0 +1,81 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {buildEvent, getTimeFromNow} from '../../support/fixtures';
+import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
+import {setOnline} from '../../support/renderWithProviders';
+
+const PAST_TIMES = {startAt: getTimeFromNow(-5), endAt: getTimeFromNow(-2)};
+
+function renderSaved(items) {
+  return renderScreen('Favorites', {responses: {listFavorites: {items}}});
+}
+
+test('lists upcoming events before one that ended since the fetch', async () => {
+  renderSaved([
+    buildEvent({title: 'Old show', ...PAST_TIMES}),
+    buildEvent({title: 'New show'}),
+  ]);
+  await screen.findByText('Old show');
+
+  const texts = screen.getAllByText(/^(Upcoming|Past|\w+ show)$/);
+
+  expect(texts.map(text => text.props.children)).toEqual([
+    'Upcoming',
+    'New show',
+    'Past',
+    'Old show',
+  ]);
+});
+
+test.each([
+  ['Going', {isJoined: true}],
+  ['Waitlist · 2nd', {waitlistPosition: 2}],
+  ['Cancelled', {status: 'cancelled', isJoined: true}],
+  ['Ended', PAST_TIMES],
+  ['Changes in review', {status: 'submitted', hasChangesInReview: true}],
+])('labels a row "%s"', async (label, overrides) => {
+  renderSaved([buildEvent({title: 'Jazz', ...overrides})]);
+
+  const row = await screen.findByRole('button', {name: /^Jazz,/});
+
+  expect(row).toHaveTextContent(new RegExp(`${label}$`));
+});
+
+test('keeps the list under the offline banner', async () => {
+  renderSaved([buildEvent({title: 'Jazz'})]);
+  await screen.findByText('Jazz');
+
+  await setOnline(false);
+
+  expect(screen.getByText(/^You’re offline/)).toBeVisible();
+  expect(screen.getByText('Jazz')).toBeVisible();
+});
+
+test('an empty list leads to Discover', async () => {
+  renderSaved([]);
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Discover events'}));
+
+  expect(getCurrentRoute().name).toBe('Discover');
+});
+
+test('Going invites a review of an attended event', async () => {
+  const event = buildEvent({...PAST_TIMES, isJoined: true, canReview: true});
+  renderScreen('Favorites', {
+    responses: {listParticipations: {items: [event]}},
+  });
+
+  fireEvent.press(await screen.findByRole('tab', {name: 'Going'}));
+  fireEvent.press(await screen.findByRole('button', {name: /^Write review/}));
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'WriteReview',
+    params: {organizerId: event.organizer.id, eventId: event.id},
+  });
+});
+
+test('a guest is offered sign-in, and no list is requested', async () => {
+  const {server} = renderScreen('Favorites', {user: null});
+
+  expect(await screen.findByRole('button', {name: 'Sign in'})).toBeVisible();
+  expect(server.getRequests('listFavorites')).toEqual([]);
+});

@@ -1,0 +1,16 @@
+/** The swipe cards are stacked in document order, so the top one is last. */
+function getTopCard(page) {
+  return page.getByTestId('swipe-card').last();
+}
+
+/** A string `name` must match exactly. */
+function getButton(page, name) {
+  return page.getByRole('button', {name, exact: true});
+}
+
+async function openFavorites(page, segmentName = 'Saved') {
+  await page.getByRole('tab', {name: 'Favorites'}).click();
+  await page.getByRole('tab', {name: segmentName}).click();
+}
+
+module.exports = {getButton, getTopCard, openFavorites};
