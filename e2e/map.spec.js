@@ -128,7 +128,7 @@ test('with location denied, the map centers on the chosen city and prompts', asy
   });
   await openMap(app, api, {device: {location: 'denied'}});
 
-  await page.getByRole('button', {name: 'Choose a city'}).click();
+  await page.getByRole('button', {name: 'Choose a city', exact: true}).click();
   await page.getByRole('searchbox').fill('reykjavik');
   await page.getByRole('button', {name: /Reykjavík/}).click();
 

@@ -1,4 +1,8 @@
-import {buildClusterIndex, listClusters} from '../../src/utils/pinClusters';
+import {
+  buildClusterIndex,
+  isLiveMarkerCrowded,
+  listClusters,
+} from '../../src/utils/pinClusters';
 
 const NOW = Date.parse('2027-06-11T18:00:00Z');
 const WORLD = {west: -180, south: -90, east: 180, north: 90};
@@ -63,3 +67,15 @@ test('bounds across the antimeridian include both sides', () => {
 
   expect(clusters).toHaveLength(2);
 });
+
+test.each([
+  ['beside', true, {lng: -87.634}],
+  ['above', false, {lat: 41.898}],
+])(
+  'a marker 64 px %s a live one crowds it: %s',
+  (_side, expected, position) => {
+    const clusters = clusterPins([buildPin('a'), buildPin('b', position)], 13);
+
+    expect(isLiveMarkerCrowded(clusters[0], clusters, 13)).toBe(expected);
+  },
+);

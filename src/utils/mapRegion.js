@@ -52,6 +52,16 @@ function wrapLongitude(lng) {
   return lng - 360 * Math.round(lng / 360);
 }
 
+/** Return the distance in pixels between two nearby positions, by axis. */
+export function getPixelOffset(from, to, zoom) {
+  const pixelsPerDegree = (TILE_SIZE_PX * 2 ** zoom) / 360;
+  const latOffset = (to.lat - from.lat) / getLongitudeScale(from.lat);
+  return {
+    x: Math.abs(wrapLongitude(to.lng - from.lng)) * pixelsPerDegree,
+    y: Math.abs(latOffset) * pixelsPerDegree,
+  };
+}
+
 export function isInRegion({lat, lng}, region) {
   return (
     Math.abs(lat - region.lat) <= region.latDelta / 2 &&

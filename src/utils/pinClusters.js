@@ -1,7 +1,7 @@
 import Supercluster from 'supercluster';
 
 import {hasEnded, isLive} from './eventTime';
-import {TILE_SIZE_PX} from './mapRegion';
+import {getPixelOffset, TILE_SIZE_PX} from './mapRegion';
 
 const CLUSTER_RADIUS_PX = 56;
 // Pins that overlap at this zoom, about 50 m apart, count as one venue.
@@ -9,6 +9,8 @@ const MAX_CLUSTER_ZOOM = 17;
 // Clusters exist per whole zoom level. The bias splits them slightly early,
 // rather than keeping markers together that are twice the radius apart.
 const ZOOM_BIAS = 0.25;
+// The room that the wide "Live now" marker needs to the center of a neighbor.
+const LIVE_CLEARANCE_PX = {x: 80, y: 40};
 
 /** Index the pins that have not ended at `now`. */
 export function buildClusterIndex(pins, now) {
@@ -66,4 +68,14 @@ export function listClusters(index, {west, south, east, north}, zoom) {
         expansionZoom: getExpansionZoom(index, feature),
       };
     });
+}
+
+/** Return whether a wide live marker on `cluster` would cover another one. */
+export function isLiveMarkerCrowded(cluster, clusters, zoom) {
+  return clusters.some(neighbor => {
+    const {x, y} = getPixelOffset(cluster.position, neighbor.position, zoom);
+    return (
+      neighbor !== cluster && x < LIVE_CLEARANCE_PX.x && y < LIVE_CLEARANCE_PX.y
+    );
+  });
 }

@@ -18,8 +18,8 @@ function arePropsEqual(previousProps, nextProps) {
 /** The marker of a cluster from `listClusters`, or of a lone pin. */
 export const ClusterMarker = memo(function ClusterMarker({
   cluster,
-  isSelected,
   onPress,
+  ...bubbleProps
 }) {
   const {Marker} = usePlatform().map;
   return (
@@ -28,7 +28,7 @@ export const ClusterMarker = memo(function ClusterMarker({
       accessibilityLabel={buildLabel(cluster)}
       zIndex={cluster.isLive ? 1 : 0}
       onPress={() => onPress(cluster)}>
-      <MarkerBubble cluster={cluster} isSelected={isSelected} />
+      <MarkerBubble cluster={cluster} {...bubbleProps} />
     </Marker>
   );
 }, arePropsEqual);

@@ -6,10 +6,12 @@ import {LocationNotice} from '../../components/LocationNotice';
 import {IconButton} from '../../components/ui';
 import {useLocation} from '../../context/LocationContext';
 import {usePlatform} from '../../context/PlatformContext';
+import {useTheme} from '../../context/ThemeContext';
 import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {radii, shadows, spacing} from '../../theme';
 import {isInRegion} from '../../utils/mapRegion';
+import {isLiveMarkerCrowded} from '../../utils/pinClusters';
 import {ClusterMarker} from './ClusterMarker';
 import {MapStatus} from './MapStatus';
 import {PinPreview} from './PinPreview';
@@ -19,9 +21,11 @@ import {useMapCamera} from './useMapCamera';
 // The share of the map's height, from the bottom, that a preview can cover.
 const PREVIEW_FRACTION = 0.38;
 const LIST_PREVIEW_FRACTION = 0.72;
+const ATTRIBUTION_HEIGHT = 18;
 
 export function EventMap({center}) {
   const {map, haptics} = usePlatform();
+  const {colors} = useTheme();
   const {status} = useLocation();
   const bottomInset = useBottomInset();
   const camera = useMapCamera(center);
@@ -65,12 +69,20 @@ export function EventMap({center}) {
             key={cluster.id}
             cluster={cluster}
             isSelected={cluster.pins.every(isSelected)}
+            isCompact={
+              cluster.isLive &&
+              isLiveMarkerCrowded(cluster, clusters, camera.zoom)
+            }
             onPress={handleClusterPress}
           />
         ))}
       </map.MapView>
       <FilterBar hasRadius={false} />
-      <View style={[styles.overlay, {paddingBottom: bottomInset + spacing.md}]}>
+      <View
+        style={[
+          styles.overlay,
+          {paddingBottom: bottomInset + ATTRIBUTION_HEIGHT},
+        ]}>
         {!hasPreview && <LocationNotice style={shadows.floating} />}
         <MapStatus
           query={query}
@@ -85,7 +97,7 @@ export function EventMap({center}) {
           variant="floating"
           size={48}
           onPress={camera.recenter}
-          style={styles.recenter}
+          style={[styles.recenter, {borderColor: colors.border}]}
         />
         {hasPreview && (
           <PinPreview pins={selectedPins} onClose={closePreview} />
@@ -106,6 +118,7 @@ const styles = StyleSheet.create({
   },
   recenter: {
     alignSelf: 'flex-end',
+    borderWidth: 1,
     marginTop: 'auto',
     marginBottom: spacing.xs,
   },

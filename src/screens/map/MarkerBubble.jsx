@@ -21,7 +21,7 @@ function getPalette({isLive, isSelected, isVenue}) {
  * One venue shows the category of its first event, and a cluster of venues its
  * event count. The halo keeps shadow and badge inside Android's marker bitmap.
  */
-export function MarkerBubble({cluster, isSelected}) {
+export function MarkerBubble({cluster, isSelected, isCompact}) {
   const {colors} = useTheme();
   const {pins, isLive, expansionZoom} = cluster;
   const isVenue = expansionZoom === null;
@@ -30,7 +30,8 @@ export function MarkerBubble({cluster, isSelected}) {
     isSelected,
     isVenue,
   });
-  const label = isVenue ? isLive && 'Live now' : String(pins.length);
+  const isLiveVenue = isVenue && isLive;
+  const isWide = isLiveVenue && !isCompact;
 
   return (
     <View
@@ -39,7 +40,8 @@ export function MarkerBubble({cluster, isSelected}) {
       <View
         style={[
           styles.bubble,
-          isVenue ? isLive && styles.liveVenue : styles.cluster,
+          !isVenue && styles.cluster,
+          isWide && styles.wide,
           {
             backgroundColor: colors[fill],
             borderColor: colors[border],
@@ -53,16 +55,27 @@ export function MarkerBubble({cluster, isSelected}) {
             color={content}
           />
         )}
-        {label && (
+        {(isWide || !isVenue) && (
           <Text
             variant={isVenue ? 'captionStrong' : 'bodyStrong'}
             color={content}
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {label}
+            {isVenue ? 'Live now' : pins.length}
           </Text>
         )}
       </View>
+      {isLiveVenue && isCompact && (
+        <View style={[styles.tag, {backgroundColor: colors[fill]}]}>
+          <Text
+            variant="tab"
+            color={content}
+            allowFontScaling={false}
+            style={styles.tagText}>
+            Live now
+          </Text>
+        </View>
+      )}
       {isVenue && pins.length > 1 && (
         <View
           style={[
@@ -91,7 +104,16 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   cluster: {minWidth: 46, height: 46, paddingHorizontal: 4},
-  liveVenue: {paddingHorizontal: 10},
+  wide: {paddingHorizontal: 10},
+  tag: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    alignItems: 'center',
+    borderRadius: radii.pill,
+  },
+  tagText: {fontSize: 10},
   badge: {
     position: 'absolute',
     top: 0,

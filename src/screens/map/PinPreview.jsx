@@ -6,7 +6,7 @@ import {radii, shadows, spacing} from '../../theme';
 import {PinPreviewRow} from './PinPreviewRow';
 
 const ENTERING_ANIMATION = FadeInDown.duration(180);
-const MAX_LIST_HEIGHT_RATIO = 0.5;
+const MAX_LIST_HEIGHT_RATIO = 0.45;
 
 /** The card of one selected event, or the list of the events at one venue. */
 export function PinPreview({pins, onClose}) {
@@ -49,7 +49,8 @@ export function PinPreview({pins, onClose}) {
             // Each mounted row requests its event.
             initialNumToRender={4}
             windowSize={3}
-            contentContainerStyle={styles.list}
+            style={styles.list}
+            contentContainerStyle={styles.rows}
           />
         </>
       )}
@@ -70,5 +71,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
   },
   title: {flex: 1},
-  list: {gap: spacing.sm, padding: spacing.sm, paddingTop: 0},
+  list: {borderRadius: radii.card},
+  rows: {gap: spacing.sm, padding: spacing.sm, paddingTop: 0},
 });
