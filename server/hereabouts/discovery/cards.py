@@ -29,6 +29,7 @@ from hereabouts.favorites.models import Favorite
 from hereabouts.media.posters import get_default_poster_key
 from hereabouts.media.sizes import MediaSize
 from hereabouts.media.urls import build_media_url, build_optional_media_url
+from hereabouts.participations.models import Participation, ParticipationStatus
 from hereabouts.participations.queries import build_is_joined, build_waitlist_position
 from hereabouts.users.models import Block, User
 from hereabouts.users.rating import compute_average_rating
@@ -41,7 +42,14 @@ USER_ID = bindparam("user_id", type_=Uuid)
 NOW = bindparam("now", type_=DateTime(timezone=True))
 ROW_LIMIT = bindparam("row_limit", type_=Integer)
 
-IS_BLOCKED = exists().where(Block.blocker_id == USER_ID, Block.blocked_id == Event.organizer_id)
+# PostgreSQL hashes the subquery of NOT IN once. With NOT EXISTS it can rescan it for each event.
+IS_NOT_BLOCKED = Event.organizer_id.not_in(
+    select(Block.blocked_id).where(Block.blocker_id == USER_ID)
+)
+SAVED_IDS = select(Favorite.event_id).where(Favorite.user_id == USER_ID)
+JOINED_IDS = select(Participation.event_id).where(
+    Participation.user_id == USER_ID, Participation.status == ParticipationStatus.JOINED
+)
 IS_FAVORITE = exists().where(Favorite.user_id == USER_ID, Favorite.event_id == Event.id)
 IS_ORGANIZER = Event.organizer_id.is_not_distinct_from(USER_ID)
 IS_JOINED = build_is_joined(USER_ID, Event.id)

@@ -1,7 +1,7 @@
 import math
 from functools import cache
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.pagination import Page
@@ -9,15 +9,15 @@ from hereabouts.discovery import cards, listed_events
 from hereabouts.discovery.queries import MAX_RADIUS_KM, FeedQuery, NearbyQuery
 from hereabouts.discovery.schemas import EventCard, FeedSuggestion
 from hereabouts.discovery.search import fetch_search_rows
+from hereabouts.events.models import Event
 from hereabouts.users.models import User
 
 SELECT_HAS_SKIPPED_EVENTS = select(
-    exists().where(
-        listed_events.IS_IN_CELLS,
-        listed_events.IS_SKIPPED,
+    listed_events.filter_events(
+        listed_events.SKIPPED_IDS.subquery(),
         *listed_events.IS_NOT_CHOSEN,
         *listed_events.list_nearby_conditions(exclude_interacted=False),
-    )
+    ).exists()
 )
 
 
@@ -31,7 +31,12 @@ def select_feed(exclude_interacted: bool) -> cards.AnySelect:
 @cache
 def select_nearest_distance(exclude_interacted: bool) -> cards.AnySelect:
     conditions = listed_events.list_nearby_conditions(exclude_interacted)
-    return select(func.min(listed_events.DISTANCE_KM)).where(listed_events.IS_IN_CELLS, *conditions)
+    cell_distance = (
+        select(func.min(listed_events.DISTANCE_KM))
+        .where(Event.grid_cell == listed_events.CELLS.c.number, *conditions)
+        .correlate(listed_events.CELLS)
+    )
+    return select(func.min(cell_distance.scalar_subquery())).select_from(listed_events.CELLS)
 
 
 async def list_nearby_events(

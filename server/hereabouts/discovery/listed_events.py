@@ -7,13 +7,13 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Double,
+    FromClause,
     Integer,
     Subquery,
     Text,
     Uuid,
     any_,
     bindparam,
-    exists,
     func,
     select,
     true,
@@ -36,7 +36,9 @@ FIRST_SORT_KEY = (datetime(1, 1, 2, tzinfo=UTC), UUID(int=0))
 ALL_CATEGORIES = [category.value for category in CategoryId]
 
 TIMESTAMP = DateTime(timezone=True)
-CELLS = bindparam("cells", type_=ARRAY(Integer))
+CELLS = (
+    func.unnest(bindparam("cells", type_=ARRAY(Integer))).table_valued("number").render_derived()
+)
 ORIGIN_LAT = bindparam("origin_lat", type_=Double)
 ORIGIN_LNG = bindparam("origin_lng", type_=Double)
 
@@ -55,20 +57,27 @@ MATCHES_FILTERS = (
     # The index tests these bounds itself, so most rows never reach the distance formula.
     Event.lat.between(bindparam("south"), bindparam("north")),
     Event.lng.between(bindparam("min_lng"), bindparam("max_lng")),
-    ~cards.IS_BLOCKED,
+    cards.IS_NOT_BLOCKED,
 )
-IS_IN_CELLS = Event.grid_cell == any_(CELLS)
 IS_IN_RADIUS = bindparam("radius", type_=Double) >= DISTANCE_KM
 IS_AFTER_CURSOR = tuple_(Event.start_at, Event.id) > tuple_(
     bindparam("after_start_at", type_=TIMESTAMP), bindparam("after_id", type_=Uuid)
 )
-IS_SKIPPED = exists().where(Skip.user_id == cards.USER_ID, Skip.event_id == Event.id)
-IS_NOT_CHOSEN = (~cards.IS_FAVORITE, ~cards.IS_JOINED, ~cards.IS_ORGANIZER)
+SKIPPED_IDS = select(Skip.event_id).where(Skip.user_id == cards.USER_ID)
+IS_NOT_CHOSEN = (
+    Event.id.not_in(cards.SAVED_IDS),
+    Event.id.not_in(cards.JOINED_IDS),
+    ~cards.IS_ORGANIZER,
+)
 
 
 def list_nearby_conditions(exclude_interacted: bool) -> tuple[ColumnElement[bool], ...]:
     conditions = (*MATCHES_FILTERS, IS_IN_RADIUS)
-    return (*conditions, ~IS_SKIPPED, *IS_NOT_CHOSEN) if exclude_interacted else conditions
+    return (
+        (*conditions, Event.id.not_in(SKIPPED_IDS), *IS_NOT_CHOSEN)
+        if exclude_interacted
+        else conditions
+    )
 
 
 def select_first_events(
@@ -86,19 +95,34 @@ def scan_grid(
     *conditions: ColumnElement[bool], limit: ColumnElement[int] | int = cards.ROW_LIMIT
 ) -> Subquery:
     """Merge the first `limit` events of each cell, which the index holds in order."""
-    cells = func.unnest(CELLS).table_valued("number").render_derived()
     cell_events = (
-        select_first_events(Event.grid_cell == cells.c.number, *conditions, limit=limit)
-        .correlate(cells)
+        select_first_events(Event.grid_cell == CELLS.c.number, *conditions, limit=limit)
+        .correlate(CELLS)
         .lateral()
     )
     return (
         select(cell_events)
-        .join_from(cells, cell_events, true())
+        .join_from(CELLS, cell_events, true())
         .order_by(*cell_events.c)
         .limit(limit)
         .subquery()
     )
+
+
+def filter_events(event_ids: FromClause, *conditions: ColumnElement[bool]) -> cards.AnySelect:
+    """Look up each of the few `event_ids` and test `conditions` on it.
+
+    With a plain join, the planner can start from `conditions` and read a whole city instead.
+    """
+    (event_id,) = event_ids.c
+    match = (
+        select(Event.start_at, Event.id)
+        .where(Event.id == event_id, *conditions)
+        .correlate(event_ids)
+        .limit(1)
+        .lateral()
+    )
+    return select(match).join_from(event_ids, match, true())
 
 
 def build_filter_parameters(

@@ -26,8 +26,7 @@ from hereabouts.discovery import cards, listed_events
 from hereabouts.discovery.schemas import EventCard, JoinedEventCard
 from hereabouts.events.models import Event, EventStatus
 from hereabouts.events.public_values import PUBLIC_END_AT, PUBLIC_START_AT
-from hereabouts.favorites.models import Favorite
-from hereabouts.participations.models import Participation, ParticipationStatus, WaitlistEntry
+from hereabouts.participations.models import WaitlistEntry
 from hereabouts.participations.reminders import list_reminder_times
 from hereabouts.reviews.eligibility import is_reviewable
 from hereabouts.users.models import User
@@ -66,9 +65,6 @@ def select_upcoming_first(
     return cards.select_cards(page.subquery())
 
 
-JOINED_IDS = select(Participation.event_id).where(
-    Participation.user_id == cards.USER_ID, Participation.status == ParticipationStatus.JOINED
-)
 WAITLISTED_IDS = (
     select(WaitlistEntry.event_id)
     .join(Event)
@@ -78,11 +74,9 @@ WAITLISTED_IDS = (
         bindparam("include_waitlisted", type_=Boolean),
     )
 )
-SELECT_SAVED = select_upcoming_first(
-    select(Favorite.event_id).where(Favorite.user_id == cards.USER_ID), ~cards.IS_BLOCKED
-)
+SELECT_SAVED = select_upcoming_first(cards.SAVED_IDS, cards.IS_NOT_BLOCKED)
 # A blocked organizer's event stays in this list while the user holds a seat, so they can leave.
-SELECT_JOINED = select_upcoming_first(union_all(JOINED_IDS, WAITLISTED_IDS)).add_columns(
+SELECT_JOINED = select_upcoming_first(union_all(cards.JOINED_IDS, WAITLISTED_IDS)).add_columns(
     is_reviewable(cards.USER_ID, cards.NOW).label("can_review")
 )
 SELECT_ORGANIZER_EVENTS = cards.select_cards(
@@ -90,7 +84,7 @@ SELECT_ORGANIZER_EVENTS = cards.select_cards(
         Event.organizer_id == bindparam("organizer_id"),
         Event.is_listed.expression,
         Event.end_at > cards.NOW,
-        ~cards.IS_BLOCKED,
+        cards.IS_NOT_BLOCKED,
         listed_events.IS_AFTER_CURSOR,
     ).subquery()
 )

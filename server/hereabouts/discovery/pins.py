@@ -1,4 +1,5 @@
-from sqlalchemy import Double, Subquery, bindparam, select
+from pydantic_core import to_json
+from sqlalchemy import Double, Subquery, Text, bindparam, cast, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import InvalidFieldsError
@@ -6,7 +7,6 @@ from hereabouts.core.time import convert_to_zone
 from hereabouts.discovery import cards, listed_events
 from hereabouts.discovery.grid import Bounds, count_cells, list_cells
 from hereabouts.discovery.queries import ViewportQuery
-from hereabouts.discovery.schemas import EventPin, EventPinList
 from hereabouts.events.models import Event
 from hereabouts.users.models import User
 
@@ -21,17 +21,28 @@ IS_IN_VIEW = (*listed_events.MATCHES_FILTERS, (Event.lng >= WEST) | (Event.lng <
 
 
 def select_pins(page: Subquery) -> cards.AnySelect:
-    columns = (getattr(Event, name) for name in EventPin.model_fields)
-    return select(*columns).join(page, page.c.id == Event.id).order_by(*page.c)
+    return (
+        select(
+            cast(Event.id, Text),
+            Event.title,
+            cast(Event.category_id, Text),
+            Event.lat,
+            Event.lng,
+            Event.start_at,
+            Event.end_at,
+            Event.time_zone,
+        )
+        .join(page, page.c.id == Event.id)
+        .order_by(*page.c)
+    )
 
 
 SELECT_PINS_BY_CELL = select_pins(listed_events.scan_grid(*IS_IN_VIEW))
 SELECT_PINS_BY_START = select_pins(listed_events.select_first_events(*IS_IN_VIEW).subquery())
 
 
-async def list_pins(
-    session: AsyncSession, query: ViewportQuery, viewer: User | None
-) -> EventPinList:
+async def render_pins(session: AsyncSession, query: ViewportQuery, viewer: User | None) -> bytes:
+    """Return the JSON of an `EventPinList`. Building 500 models would double the route's time."""
     if query.south > query.north:
         raise InvalidFieldsError({"south": "South must not be greater than north."})
 
@@ -40,13 +51,21 @@ async def list_pins(
     parameters |= {"west": query.west, "east": query.east, "row_limit": MAX_PIN_COUNT + 1}
     if count_cells(bounds) <= MAX_GRID_CELL_COUNT:
         parameters["cells"] = list_cells(bounds)
-        rows = await cards.fetch_rows(session, SELECT_PINS_BY_CELL, parameters)
+        rows = await session.execute(SELECT_PINS_BY_CELL, parameters)
     else:
-        rows = await cards.fetch_rows(session, SELECT_PINS_BY_START, parameters)
+        rows = await session.execute(SELECT_PINS_BY_START, parameters)
 
-    for row in rows:
-        row["start_at"] = convert_to_zone(row["start_at"], row["time_zone"])
-        row["end_at"] = convert_to_zone(row["end_at"], row["time_zone"])
-    return EventPinList.model_validate(
-        {"items": rows[:MAX_PIN_COUNT], "is_truncated": len(rows) > MAX_PIN_COUNT}
-    )
+    pins = [
+        {
+            "id": event_id,
+            "title": title,
+            "categoryId": category_id,
+            "lat": lat,
+            "lng": lng,
+            "startAt": convert_to_zone(start_at, time_zone),
+            "endAt": convert_to_zone(end_at, time_zone),
+            "timeZone": time_zone,
+        }
+        for event_id, title, category_id, lat, lng, start_at, end_at, time_zone in rows
+    ]
+    return to_json({"items": pins[:MAX_PIN_COUNT], "isTruncated": len(pins) > MAX_PIN_COUNT})

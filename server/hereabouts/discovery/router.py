@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from hereabouts.auth.dependencies import CurrentUser, OptionalUser
 from hereabouts.core.dependencies import DatabaseSession
@@ -39,12 +39,12 @@ async def get_feed_suggestion(
     return await feed.suggest_for_empty_feed(session, query, viewer)
 
 
-@router.get("/events/pins")
+@router.get("/events/pins", response_model=schemas.EventPinList)
 async def list_event_pins(
     query: Annotated[ViewportQuery, Query()], session: DatabaseSession, viewer: OptionalUser
-) -> schemas.EventPinList:
+) -> Response:
     """The 500 events in the viewport that start first."""
-    return await pins.list_pins(session, query, viewer)
+    return Response(await pins.render_pins(session, query, viewer), media_type="application/json")
 
 
 @router.get("/events/{id}", responses=NOT_FOUND)

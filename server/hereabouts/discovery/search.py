@@ -1,7 +1,8 @@
 """Word-prefix search of nearby events, by their text and their organizer's name.
 
 A common word fills a page from the first events of the feed. A rare word does not, but then has
-few entries in the text indexes. Each method is slow where the other is fast.
+few nearby matches in the text index, which holds each event's grid cell as a word.
+Each method is slow where the other is fast.
 """
 
 from functools import cache
@@ -15,6 +16,7 @@ from sqlalchemy import (
     bindparam,
     cast,
     func,
+    literal_column,
     select,
     union,
 )
@@ -24,9 +26,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.discovery import cards, listed_events
 from hereabouts.discovery.queries import FeedQuery
 from hereabouts.events.models import Event
-from hereabouts.users.models import User, UserRole
+from hereabouts.users.models import User
 
-FEED_SCAN_LIMIT = 300
+FEED_SCAN_LIMIT = 200
 
 
 def build_prefix_query(operator: str) -> ScalarSelect[str]:
@@ -44,6 +46,21 @@ def build_match(vector: SQLColumnExpression[str], operator: str) -> ColumnElemen
 
 
 MATCHES_ALL_WORDS = build_match(Event.search_vector.concat(User.search_vector), "&")
+LOCAL_VECTOR = func.add_cell_lexeme(Event.search_vector, Event.grid_cell)
+LOCAL_QUERY = build_prefix_query("&").op("&&")(cast(bindparam("cell_query", type_=Text), TSQUERY))
+# An event matches by its own text alone, or with at least one word from its organizer's name.
+MATCHING_IDS = union(
+    select(Event.id).where(Event.is_listed, LOCAL_VECTOR.bool_op("@@")(LOCAL_QUERY)),
+    select(Event.id)
+    .join(User)
+    .where(
+        Event.is_listed,
+        # The literal lets a prepared statement use the partial index of organizers.
+        User.role == literal_column("'organizer'"),
+        build_match(User.search_vector, "|"),
+        MATCHES_ALL_WORDS,
+    ),
+).subquery()
 
 
 @cache
@@ -65,16 +82,9 @@ def select_matches_from_feed(exclude_interacted: bool) -> cards.AnySelect:
 
 @cache
 def select_matches_from_indexes(exclude_interacted: bool) -> cards.AnySelect:
-    nearby_events = select(Event.start_at, Event.id).where(
-        *listed_events.list_nearby_conditions(exclude_interacted), listed_events.IS_AFTER_CURSOR
-    )
-    matches = union(
-        nearby_events.where(build_match(Event.search_vector, "&")),
-        nearby_events.join(User).where(
-            User.role == UserRole.ORGANIZER, build_match(User.search_vector, "|"), MATCHES_ALL_WORDS
-        ),
-    ).subquery()
-    page = select(matches).order_by(*matches.c).limit(cards.ROW_LIMIT)
+    conditions = listed_events.list_nearby_conditions(exclude_interacted)
+    matches = listed_events.filter_events(MATCHING_IDS, *conditions, listed_events.IS_AFTER_CURSOR)
+    page = matches.order_by(*matches.selected_columns).limit(cards.ROW_LIMIT)
     return listed_events.select_nearby_cards(page.subquery())
 
 
@@ -86,5 +96,6 @@ async def fetch_search_rows(
     rows = await cards.fetch_rows(session, statement, parameters)
     if len(rows) > query.limit:
         return rows
+    parameters["cell_query"] = " | ".join(f"#{cell}" for cell in parameters["cells"])
     statement = select_matches_from_indexes(query.exclude_interacted)
     return await cards.fetch_rows(session, statement, parameters)

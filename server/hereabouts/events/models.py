@@ -57,7 +57,12 @@ class Event(Base):
             *("organizer_id", "start_at", "id"),
             postgresql_where=text("is_listed"),
         ),
-        Index(None, "search_vector", postgresql_using="gin", postgresql_where=text("is_listed")),
+        Index(
+            "ix_events_search",
+            text("add_cell_lexeme(search_vector, grid_cell)"),
+            postgresql_using="gin",
+            postgresql_where=text("is_listed"),
+        ),
         Index(None, "organizer_id", "created_at", "id"),
         Index("ix_events_review_queue", "start_at", "id", postgresql_where="status = 'submitted'"),
         Index(None, "approved_start_at", postgresql_where=text("approved_start_at IS NOT NULL")),
