@@ -63,6 +63,8 @@ ROUTERS = (
     reviews_router,
     streams_router,
 )
+# Shorter than the app's 15 s timeout, so that an overloaded process answers 503 in time.
+POOL_TIMEOUT_SECONDS = 10
 COMMON_ERRORS = errors.declare_errors(
     errors.BadRequestError,
     errors.UnauthorizedError,
@@ -114,7 +116,10 @@ def create_app(
     )
     app.state.settings = settings
     app.state.engine = create_database_engine(
-        settings.database_url, pool_size=settings.database_pool_size, max_overflow=0
+        settings.database_url,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
     )
     app.state.session_factory = create_session_factory(app.state.engine)
     app.state.rate_limiter = RateLimiter(settings)

@@ -25,9 +25,9 @@ from hereabouts.core.validation_messages import build_invalid_fields_error
 
 KILOBYTE = 1024
 MEGABYTE = 1024 * KILOBYTE
-# SQLSTATE classes: connection exception, transaction rollback, insufficient resources,
-# operator intervention. A retry can succeed after each of them.
-TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
+# A retry can succeed after these: connection exception, missing database, transaction rollback,
+# insufficient resources, database not accepting connections, operator intervention.
+TRANSIENT_SQLSTATE_PREFIXES = ("08", "3D", "40", "53", "55000", "57")
 HTTP_ERROR_CLASSES: dict[int, type[ApiError]] = {404: NotFoundError, 405: MethodNotAllowedError}
 
 logger = structlog.stdlib.get_logger()
@@ -49,10 +49,7 @@ def is_outage(exception: BaseException | None) -> bool:
         driver_error = exception.orig and exception.orig.__cause__
         return exception.connection_invalidated or is_outage(driver_error)
     if isinstance(exception, asyncpg.PostgresError):
-        # ObjectNotInPrerequisiteStateError: the database does not accept connections.
-        return isinstance(exception, asyncpg.ObjectNotInPrerequisiteStateError) or str(
-            getattr(exception, "sqlstate", "")
-        ).startswith(TRANSIENT_SQLSTATE_CLASSES)
+        return getattr(exception, "sqlstate", "").startswith(TRANSIENT_SQLSTATE_PREFIXES)
     # asyncpg raises OSError, unwrapped, when it cannot connect.
     return isinstance(exception, OSError | PoolTimeoutError)
 

@@ -4,13 +4,13 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from functools import cache
+from functools import cache, cached_property
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
 from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, literal, tuple_
+from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -28,6 +28,7 @@ CURSOR_VALUE_TYPES: dict[type, Any] = {
     str: Annotated[str, StringConstraints(pattern=NO_NUL_PATTERN)],
 }
 
+SortKey = Sequence[ColumnElement[Any] | QueryableAttribute[Any]]
 ItemT = TypeVar("ItemT")
 
 
@@ -75,30 +76,66 @@ def decode_cursor(cursor: str, *value_types: type) -> tuple[Any, ...]:
         raise InvalidFieldsError({"cursor": "This list is out of date. Reload it."}) from error
 
 
+@dataclass(frozen=True, eq=False)
+class PagedQuery:
+    """`statement` in the order of `sort_key`, which must be unique and not null.
+
+    One at module level, with `bindparam` for its values, builds its SQL only once.
+    """
+
+    statement: Select[*tuple[Any, ...]]
+    sort_key: SortKey
+    descending: bool = False
+
+    @cached_property
+    def first_page_statement(self) -> Select[*tuple[Any, ...]]:
+        return (
+            self.statement.add_columns(*(column.label(None) for column in self.sort_key))
+            .order_by(*(column.desc() if self.descending else column for column in self.sort_key))
+            .limit(bindparam("page_row_limit", type_=Integer))
+        )
+
+    @cached_property
+    def later_page_statement(self) -> Select[*tuple[Any, ...]]:
+        row_key = tuple_(*self.sort_key)
+        cursor_key = tuple_(
+            *(
+                bindparam(f"cursor_{index}", type_=column.type)
+                for index, column in enumerate(self.sort_key)
+            )
+        )
+        return self.first_page_statement.where(
+            row_key < cursor_key if self.descending else row_key > cursor_key
+        )
+
+    async def fetch_page(
+        self, session: AsyncSession, page: PageRequest, **parameters: object
+    ) -> RowPage:
+        statement = self.first_page_statement
+        if page.cursor:
+            statement = self.later_page_statement
+            values = decode_cursor(
+                page.cursor, *(column.type.python_type for column in self.sort_key)
+            )
+            parameters |= {f"cursor_{index}": value for index, value in enumerate(values)}
+
+        result = await session.execute(statement, parameters | {"page_row_limit": page.limit + 1})
+        column_count = len(result.keys()) - len(self.sort_key)
+        frozen_result = result.freeze()
+        rows = frozen_result().columns(*range(column_count)).all()
+        if len(rows) <= page.limit:
+            return RowPage(rows, None)
+        last_row = frozen_result().all()[page.limit - 1]
+        return RowPage(rows[: page.limit], encode_cursor(*last_row[column_count:]))
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[*tuple[Any, ...]],
     page: PageRequest,
     *,
-    sort_key: Sequence[ColumnElement[Any] | QueryableAttribute[Any]],
+    sort_key: SortKey,
     descending: bool = False,
 ) -> RowPage:
-    """Fetch one page of `statement`, ordered by `sort_key`, which must be unique and not null."""
-    if page.cursor:
-        values = decode_cursor(page.cursor, *(column.type.python_type for column in sort_key))
-        cursor_key = tuple_(*map(literal, values, (column.type for column in sort_key)))
-        row_key = tuple_(*sort_key)
-        statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
-
-    result = await session.execute(
-        statement.add_columns(*(column.label(None) for column in sort_key))
-        .order_by(*(column.desc() if descending else column.asc() for column in sort_key))
-        .limit(page.limit + 1)
-    )
-    column_count = len(result.keys()) - len(sort_key)
-    frozen_result = result.freeze()
-    keyed_rows = frozen_result().all()
-    rows = frozen_result().columns(*range(column_count)).all()
-    if len(rows) <= page.limit:
-        return RowPage(rows, None)
-    return RowPage(rows[:-1], encode_cursor(*keyed_rows[-2][column_count:]))
+    """Fetch one page of a statement that was built for this request."""
+    return await PagedQuery(statement, sort_key, descending).fetch_page(session, page)
