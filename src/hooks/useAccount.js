@@ -10,7 +10,6 @@ import {clearDrafts} from '../services/draftStore';
 import {CURRENT_USER_KEY} from '../services/queryClient';
 import {showToast} from '../utils/toast';
 import {useApiMutation} from './useApiMutation';
-import {useOrganizerMode} from './useOrganizerMode';
 import {useUpdateUser} from './useUpdateUser';
 
 const EXPORT_FILE_NAME = 'hereabouts-data.json';
@@ -50,14 +49,10 @@ export function useUpdateProfile({successMessage, onSuccess, ...options}) {
 
 export function useBecomeOrganizer() {
   const queryClient = useQueryClient();
-  const {setOrganizerMode} = useOrganizerMode();
   return useApiMutation({
     mutationFn: acquireOrganizerRole,
     offlineMessage: 'Connect to become an organizer.',
-    onSuccess: user => {
-      queryClient.setQueryData(CURRENT_USER_KEY, user);
-      setOrganizerMode(true);
-    },
+    onSuccess: user => queryClient.setQueryData(CURRENT_USER_KEY, user),
   });
 }
 

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   ConfirmSheet,
@@ -35,6 +35,24 @@ export function RoleCard({role}) {
   const becomeOrganizer = useBecomeOrganizer();
   const [isConfirming, setIsConfirming] = useState(false);
 
+  const switchMode = useCallback(
+    isOrganizer => {
+      setOrganizerMode(isOrganizer);
+      navigation.popTo('Tabs', {
+        screen: isOrganizer ? 'Dashboard' : 'Discover',
+      });
+    },
+    [navigation, setOrganizerMode],
+  );
+
+  // The organizer tabs exist only once the new role has rendered.
+  useEffect(() => {
+    if (isConfirming && role === 'organizer') {
+      setIsConfirming(false);
+      switchMode(true);
+    }
+  }, [isConfirming, role, switchMode]);
+
   const {illustration, ...rowProps} = {
     moderator: {
       ...ROWS.moderation,
@@ -42,7 +60,7 @@ export function RoleCard({role}) {
     },
     organizer: {
       ...(isOrganizerMode ? ROWS.participantMode : ROWS.organizerMode),
-      onPress: () => setOrganizerMode(!isOrganizerMode),
+      onPress: () => switchMode(!isOrganizerMode),
     },
     participant: {...ROWS.organizerMode, onPress: () => setIsConfirming(true)},
   }[role];
@@ -57,7 +75,7 @@ export function RoleCard({role}) {
         />
       </ListCard>
       <ConfirmSheet
-        isVisible={isConfirming && role === 'participant'}
+        isVisible={isConfirming}
         title="Become an organizer"
         message="It’s free. Your name, photo, bio, city and links become a public profile that people can follow and review. You can still join events: switch modes here at any time."
         confirmLabel="Start organizing"

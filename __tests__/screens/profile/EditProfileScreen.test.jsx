@@ -1,0 +1,81 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
+import {buildUser} from '../../support/fixtures';
+import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', {name}));
+}
+
+async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+test('saves the trimmed fields and leaves without a question', async () => {
+  const user = buildUser({role: 'organizer', city: 'Chicago', categories: []});
+  const {server} = renderScreen('EditProfile', {
+    user,
+    responses: {updateCurrentUser: user},
+  });
+
+  await enterText('Name', ' Zoë Kim ');
+  await enterText('Bio', ' ');
+  await enterText('Instagram', '@zoe');
+  await userEvent.press(screen.getByRole('checkbox', {name: 'Music'}));
+  await pressButton('Save');
+
+  await waitFor(() => expect(getCurrentRoute().name).not.toBe('EditProfile'));
+  expect(server.getRequests('updateCurrentUser')[0].body).toEqual({
+    displayName: 'Zoë Kim',
+    bio: null,
+    city: 'Chicago',
+    categories: ['music'],
+    socialLinks: [{kind: 'instagram', url: 'https://instagram.com/zoe'}],
+  });
+});
+
+test('hides the link fields from a participant', async () => {
+  renderScreen('EditProfile');
+
+  await screen.findByLabelText('Name');
+
+  expect(screen.queryByLabelText('Instagram')).toBeNull();
+});
+
+test('refuses an empty name without a request', async () => {
+  const {server} = renderScreen('EditProfile');
+
+  await enterText('Name', ' ');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter your name.')).toBeVisible();
+  expect(server.getRequests('updateCurrentUser')).toEqual([]);
+});
+
+test('shows a server field error and keeps the typed text', async () => {
+  const fieldErrors = {bio: 'Remove the unsupported character.'};
+  renderScreen('EditProfile', {
+    responses: {updateCurrentUser: createErrorResponse(422, {fieldErrors})},
+  });
+
+  await enterText('Bio', 'Typed text');
+  await pressButton('Save');
+
+  expect(await screen.findByText(fieldErrors.bio)).toBeVisible();
+  expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Typed text');
+});
+
+test('asks before discarding changes', async () => {
+  renderScreen('EditProfile');
+
+  await enterText('Bio', 'Typed text');
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeVisible();
+  expect(getCurrentRoute().name).toBe('EditProfile');
+});
