@@ -15,7 +15,7 @@ from hereabouts.users.models import User
 SELECT_HAS_SKIPPED_EVENTS = select(
     listed_events.filter_events(
         listed_events.SKIPPED_IDS.subquery(),
-        *listed_events.IS_NOT_CHOSEN,
+        *listed_events.IS_NOT_SAVED_JOINED_OR_OWN,
         *listed_events.list_nearby_conditions(exclude_interacted=False),
     ).exists()
 )

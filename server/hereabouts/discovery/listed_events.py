@@ -42,10 +42,10 @@ CELLS = (
 ORIGIN_LAT = bindparam("origin_lat", type_=Double)
 ORIGIN_LNG = bindparam("origin_lng", type_=Double)
 
-HAVERSINE = func.power(func.sind((Event.lat - ORIGIN_LAT) * 0.5), 2.0) + (
-    func.cosd(ORIGIN_LAT)
-    * func.cosd(Event.lat)
-    * func.power(func.sind((Event.lng - ORIGIN_LNG) * 0.5), 2.0)
+# Uses cosines, because PostgreSQL raises an error when the square of a tiny sine underflows.
+HAVERSINE = 0.5 * (
+    (1.0 - func.cosd(Event.lat - ORIGIN_LAT))
+    + func.cosd(ORIGIN_LAT) * func.cosd(Event.lat) * (1.0 - func.cosd(Event.lng - ORIGIN_LNG))
 )
 DISTANCE_KM = func.asin(func.sqrt(func.least(HAVERSINE, 1.0)), type_=Double) * (2 * EARTH_RADIUS_KM)
 
@@ -64,7 +64,7 @@ IS_AFTER_CURSOR = tuple_(Event.start_at, Event.id) > tuple_(
     bindparam("after_start_at", type_=TIMESTAMP), bindparam("after_id", type_=Uuid)
 )
 SKIPPED_IDS = select(Skip.event_id).where(Skip.user_id == cards.USER_ID)
-IS_NOT_CHOSEN = (
+IS_NOT_SAVED_JOINED_OR_OWN = (
     Event.id.not_in(cards.SAVED_IDS),
     Event.id.not_in(cards.JOINED_IDS),
     ~cards.IS_ORGANIZER,
@@ -73,11 +73,9 @@ IS_NOT_CHOSEN = (
 
 def list_nearby_conditions(exclude_interacted: bool) -> tuple[ColumnElement[bool], ...]:
     conditions = (*MATCHES_FILTERS, IS_IN_RADIUS)
-    return (
-        (*conditions, Event.id.not_in(SKIPPED_IDS), *IS_NOT_CHOSEN)
-        if exclude_interacted
-        else conditions
-    )
+    if not exclude_interacted:
+        return conditions
+    return (*conditions, Event.id.not_in(SKIPPED_IDS), *IS_NOT_SAVED_JOINED_OR_OWN)
 
 
 def select_first_events(

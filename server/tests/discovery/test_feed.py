@@ -44,6 +44,12 @@ async def test_default_radius_is_25_km(client, create_event):
     assert [card["distanceKm"] for card in cards] == [24.9]
 
 
+async def test_tiny_coordinate_difference_does_not_underflow(client, create_event):
+    event = await create_event(lat=0, lng=0)
+
+    assert await list_feed_titles(client, lat=1e-200, lng=5e-324) == [event.title]
+
+
 async def test_feed_filters_by_several_categories(client, create_event):
     for category in ("music", "food", "arts"):
         await create_event(title=category, category_id=category)
