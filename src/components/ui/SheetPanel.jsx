@@ -4,7 +4,10 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardEvents,
+} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../context/ThemeContext';
 import {useBarOffset} from '../../hooks/useBottomInset';
@@ -21,6 +24,7 @@ export function SheetPanel({isVisible, onClose, content}) {
   const {top} = useSafeAreaInsets();
   const barOffset = useBarOffset();
   const sheetRef = useRef(null);
+  const scrollViewRef = useRef(null);
 
   // Callers clear their data as they close; keep it on screen while sliding out.
   const [shownContent, setShownContent] = useState(content);
@@ -36,6 +40,14 @@ export function SheetPanel({isVisible, onClose, content}) {
       sheetRef.current?.close();
     }
   }, [isVisible]);
+
+  // A sheet's text field is near its end, which the keyboard pushes out of view.
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scrollViewRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   const renderBackdrop = useCallback(
     props => (
@@ -82,7 +94,9 @@ export function SheetPanel({isVisible, onClose, content}) {
             styles.handle,
             {backgroundColor: colors.border},
           ]}>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled">
             <View
               style={[styles.content, {paddingBottom: barOffset + spacing.sm}]}>
               {title ? (
