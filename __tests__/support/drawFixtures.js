@@ -1,4 +1,6 @@
+import {configureApiClient} from '../../src/services/apiClient';
 import {buildFixture, getTimeFromNow} from './fixtures';
+import {startServer} from './renderWithProviders';
 
 /** Builds an open draw that costs 10 coins and that the viewer has not entered. */
 export function buildDraw(overrides) {
@@ -25,4 +27,10 @@ export function buildWonDraw(overrides) {
     redemption: {code: 'K7QM-4XPD', instructions: 'Ask at the bar.'},
     ...overrides,
   });
+}
+
+/** Starts the in-memory server for calls to `enterDraw` without a screen. */
+export function startEntryServer(response) {
+  configureApiClient({tokenStorage: {load: async () => null}});
+  return startServer({enterDraw: response});
 }

@@ -1,22 +1,19 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import vectors from '../../../server/tests/draws/verification_vectors.json';
 import {enterDraw} from '../../../src/services/drawReceipts';
-import {buildDraw} from '../../support/drawFixtures';
+import {buildDraw, startEntryServer} from '../../support/drawFixtures';
 import {buildUser} from '../../support/fixtures';
 import {renderScreen} from '../../support/renderScreen';
-import {startServer} from '../../support/renderWithProviders';
 
 const {id, seed, seedHash, totalEntries, winningNumber} = vectors[2];
 const user = buildUser();
 
 function storeReceipt(receiptSeedHash) {
-  startServer({
-    enterDraw: {
-      drawId: id,
-      seedHash: receiptSeedHash,
-      firstNumber: 1,
-      count: 1,
-    },
+  startEntryServer({
+    drawId: id,
+    seedHash: receiptSeedHash,
+    firstNumber: 1,
+    count: 1,
   });
   return enterDraw(user.id, id, {count: 1});
 }

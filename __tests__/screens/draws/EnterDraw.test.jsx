@@ -4,11 +4,10 @@ import {
   NETWORK_ERROR,
 } from '../../../dev/server/createInMemoryServer';
 import {enterDraw, loadReceipt} from '../../../src/services/drawReceipts';
-import {buildDraw} from '../../support/drawFixtures';
+import {buildDraw, startEntryServer} from '../../support/drawFixtures';
 import {emitStreamEvent} from '../../support/eventStreams';
 import {buildEvent, buildUser, getTimeFromNow} from '../../support/fixtures';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
-import {startServer} from '../../support/renderWithProviders';
 
 const ENTERED = {viewer: {entryCount: 1}};
 
@@ -112,7 +111,7 @@ describe('the idempotency key', () => {
   const entry = {count: 2, rulesAccepted: true};
 
   test('is repeated after a request without a response', async () => {
-    const server = startServer({enterDraw: NETWORK_ERROR});
+    const server = startEntryServer(NETWORK_ERROR);
     await expect(enterDraw('user', draw.id, entry)).rejects.toThrow();
     server.setResponses({enterDraw: buildReceipt(draw)});
 
@@ -124,7 +123,7 @@ describe('the idempotency key', () => {
   });
 
   test('is replaced after a confirmed entry', async () => {
-    const server = startServer({enterDraw: buildReceipt(draw)});
+    const server = startEntryServer(buildReceipt(draw));
 
     await enterDraw('user', draw.id, entry);
     await enterDraw('user', draw.id, entry);

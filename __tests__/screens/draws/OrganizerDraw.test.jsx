@@ -38,7 +38,11 @@ describe('Draw setup', () => {
     return renderScreen('DrawSetup', {
       params: {eventId: event.id},
       user,
-      responses: {getManagedEvent: event, getDraw: draw ?? {}, saveDraw: response},
+      responses: {
+        getManagedEvent: event,
+        getDraw: draw ?? {},
+        saveDraw: response,
+      },
     });
   }
 
