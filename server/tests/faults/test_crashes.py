@@ -103,7 +103,7 @@ def format_summary(postgres, load):
     )
 
 
-async def test_crashes_under_load_lose_nothing(deployment, load, organizer, create_user):
+async def test_crashes_under_load_lose_nothing(deployment, load, organizer, create_user, capsys):
     postgres = deployment.postgres
     idle_user, *users = [await create_user(coin_balance=5000) for _ in range(USER_COUNT + 1)]
     await load.enter_draw(idle_user, load.draws[0])
@@ -116,7 +116,8 @@ async def test_crashes_under_load_lose_nothing(deployment, load, organizer, crea
     expire_draws(postgres, load.draws)
     wait_until(lambda: not postgres.query(SELECT_OPEN_DRAWS), "every draw to be resolved")
 
-    sys.stdout.write(format_summary(postgres, load))
+    with capsys.disabled():
+        sys.stdout.write(format_summary(postgres, load))
     assert "500" not in load.outcome_counts
     assert_acknowledged_writes_exist(postgres, load)
     assert run_reconciliation(postgres) == "No discrepancies.\n"
