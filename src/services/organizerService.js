@@ -1,5 +1,7 @@
 import {apiClient} from './apiClient';
 
+// Short, so that the actions below the list stay within reach.
+const PARTICIPANT_PAGE_SIZE = 10;
 const BYTE_ORDER_MARK = '\uFEFF';
 
 function getParticipantsPath(organizerId, eventId) {
@@ -22,7 +24,7 @@ export async function fetchParticipants(
   const {data} = await apiClient.get(
     getParticipantsPath(organizerId, eventId),
     {
-      params: {q: query || undefined, cursor},
+      params: {q: query || undefined, cursor, limit: PARTICIPANT_PAGE_SIZE},
       signal,
     },
   );

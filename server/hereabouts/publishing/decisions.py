@@ -50,7 +50,7 @@ async def notify_change(session: AsyncSession, event: Event, old_values: Reviewe
 
 
 async def approve_event(session: AsyncSession, event: Event) -> None:
-    organizer = await session.get_one(User, event.organizer_id)
+    organizer = await session.get_one(User, event.organizer_id, populate_existing=True)
     old_values = get_public_values(event)
     await close_due_event_draw(session, event)
     apply_transition(event, EventAction.APPROVE)

@@ -18,7 +18,9 @@ async def set_listed(
 
 
 async def unlist_organizer_events(session: AsyncSession, organizer_id: UUID) -> None:
-    await set_listed(session, (Event.organizer_id == organizer_id) & Event.is_listed, False)
+    # Locking submitted events too keeps a concurrent approval from listing one.
+    may_be_listed = Event.is_listed | (Event.status == EventStatus.SUBMITTED)
+    await set_listed(session, (Event.organizer_id == organizer_id) & may_be_listed, False)
 
 
 async def relist_organizer_events(session: AsyncSession, organizer_id: UUID) -> None:

@@ -1,7 +1,7 @@
 import {getCategory} from '../../data/categories';
 import {formatZoneName} from '../../utils/eventTime';
 import {formatQuantity} from '../../utils/format';
-import {formatWallClock} from '../../utils/time';
+import {formatLocalDate, formatWallClock} from '../../utils/time';
 
 export const FIELD_LABELS = {
   title: 'Title',
@@ -18,6 +18,14 @@ export const FIELD_LABELS = {
   images: 'Cover images',
 };
 
+function formatTime(wallClock) {
+  const isThisYear = wallClock.startsWith(formatLocalDate(Date.now(), 'yyyy'));
+  return formatWallClock(
+    wallClock,
+    isThisYear ? 'MMM d, h:mm a' : 'MMM d, yyyy, h:mm a',
+  );
+}
+
 /** Format a form value for display; empty for an empty value. */
 export function formatFieldValue(name, value) {
   if (!value) {
@@ -28,7 +36,7 @@ export function formatFieldValue(name, value) {
       return getCategory(value).name;
     case 'startAt':
     case 'endAt':
-      return formatWallClock(value, 'MMM d, h:mm a');
+      return formatTime(value);
     case 'timeZone':
       return formatZoneName(value);
     case 'pin':

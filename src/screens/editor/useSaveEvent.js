@@ -24,8 +24,8 @@ export function useSaveEvent(draft, {onFieldErrors}) {
   const cacheEvent = useCacheManagedEvent();
 
   async function acceptEvent(event) {
-    await draft.acceptSavedEvent(event, draft.values);
     cacheEvent(event);
+    await draft.acceptSavedEvent(event, draft.values);
     return event;
   }
 

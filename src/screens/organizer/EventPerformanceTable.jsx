@@ -10,10 +10,10 @@ const MIN_WIDTH_FOR_PHOTOS = 360;
 const MAX_FONT_SCALE = 1.15;
 
 const COLUMNS = [
-  {label: 'Views', field: 'viewCount'},
-  {label: 'Saves', field: 'favoriteCount'},
-  {label: 'Joins', field: 'joinCount'},
-  {label: 'Entries', field: 'drawEntryCount'},
+  {label: 'Views', field: 'viewCount', width: 42},
+  {label: 'Saves', field: 'favoriteCount', width: 44},
+  {label: 'Joins', field: 'joinCount', width: 40},
+  {label: 'Entries', field: 'drawEntryCount', width: 50},
 ];
 
 function buildRowLabel(event) {
@@ -34,14 +34,14 @@ export function EventPerformanceTable({events, query}) {
           <Text role="heading" variant="heading" style={styles.event}>
             Events
           </Text>
-          {COLUMNS.map(({label}) => (
+          {COLUMNS.map(({label, width}) => (
             <Text
               key={label}
               aria-hidden
               variant="caption"
               color="textSecondary"
               maxFontSizeMultiplier={1}
-              style={styles.cell}>
+              style={[styles.cell, {width}]}>
               {label}
             </Text>
           ))}
@@ -69,13 +69,13 @@ export function EventPerformanceTable({events, query}) {
                   {formatWallClock(event.startAt, 'MMM d')}
                 </Text>
               </View>
-              {COLUMNS.map(({field}) => (
+              {COLUMNS.map(({field, width}) => (
                 <Text
                   key={field}
                   variant="captionStrong"
                   isTabular
                   maxFontSizeMultiplier={MAX_FONT_SCALE}
-                  style={styles.cell}>
+                  style={[styles.cell, {width}]}>
                   {event[field] === null ? '–' : formatCount(event[field])}
                 </Text>
               ))}
@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   row: {paddingVertical: spacing.md},
   photo: {marginRight: spacing.sm, borderRadius: 10},
   event: {flex: 1},
-  cell: {width: 44, textAlign: 'right'},
+  cell: {textAlign: 'right'},
 });

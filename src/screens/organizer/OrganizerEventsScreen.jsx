@@ -8,6 +8,7 @@ import {
 import {useUnsyncedDrafts} from '../../hooks/useDrafts';
 import {useManagedEvents} from '../../hooks/useManagedEvents';
 import {useNow} from '../../hooks/useNow';
+import {NotificationButton} from '../notifications/NotificationButton';
 import {buildSectionRows} from './eventSections';
 import {ManagedEventRow} from './ManagedEventRow';
 import {NewEventButton} from './NewEventButton';
@@ -27,7 +28,15 @@ export function OrganizerEventsScreen({navigation}) {
 
   return (
     <Screen>
-      <Header title="Events" actions={<NewEventButton />} />
+      <Header
+        title="Events"
+        actions={
+          <>
+            <NotificationButton />
+            <NewEventButton />
+          </>
+        }
+      />
       <PagedList
         query={query}
         items={buildSectionRows(localDrafts, query.data ?? [], now)}

@@ -1,0 +1,88 @@
+import {screen} from '@testing-library/react-native';
+import {
+  NETWORK_ERROR,
+  PENDING_RESPONSE,
+} from '../../../dev/server/createInMemoryServer';
+import {
+  buildManagedEvent,
+  pressButton,
+  renderEventScreen,
+} from '../../support/managedEvents';
+
+const PICKED_IMAGE = {
+  uri: 'file:///photo.jpg',
+  width: 400,
+  height: 300,
+  file: {uri: 'file:///photo.jpg', name: 'photo.jpg', type: 'image/jpeg'},
+};
+
+function renderEditor(images, responses) {
+  const event = buildManagedEvent({images, imageThumbnailUrls: images});
+  return renderEventScreen('EventEditor', event, {
+    device: {pickedImages: [PICKED_IMAGE, PICKED_IMAGE]},
+    responses,
+  });
+}
+
+async function addPhoto(source) {
+  await pressButton('Add a photo');
+  await pressButton(source);
+}
+
+test('saves the order chosen in the image menu', async () => {
+  const {server} = renderEditor(['a', 'b', 'c']);
+
+  await pressButton('Image 3');
+  await pressButton('Make it the cover');
+  await pressButton('Save draft');
+
+  expect(server.getRequests('updateEvent')[0].body.images).toEqual([
+    'c',
+    'a',
+    'b',
+  ]);
+});
+
+test('uploads every picked photo', async () => {
+  renderEditor([]);
+
+  await addPhoto('Choose from library');
+
+  expect(
+    await screen.findByRole('button', {name: 'Image 2'}),
+  ).toBeOnTheScreen();
+});
+
+test('offers no more images after the fifth', async () => {
+  renderEditor(['a', 'b', 'c', 'd']);
+
+  await addPhoto('Choose from library');
+
+  await screen.findByRole('button', {name: 'Image 5'});
+  expect(screen.getByText('Cover images · 5 of 5')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Add a poster'})).toBeNull();
+});
+
+test('retries a failed upload', async () => {
+  const {server} = renderEditor(['a'], {uploadMedia: NETWORK_ERROR});
+  await addPhoto('Take a photo');
+  await screen.findByText(/can’t reach Hereabouts/);
+
+  server.setResponses({uploadMedia: {}});
+  await pressButton('Retry');
+
+  expect(
+    await screen.findByRole('button', {name: 'Image 2'}),
+  ).toBeOnTheScreen();
+});
+
+test('does not save while a photo is uploading', async () => {
+  const {server} = renderEditor([], {uploadMedia: PENDING_RESPONSE});
+  await addPhoto('Take a photo');
+  await screen.findByRole('button', {name: 'Cancel upload'});
+
+  await pressButton('Submit');
+
+  expect(await screen.findByText(/Wait for your photos/)).toBeOnTheScreen();
+  expect(server.getRequests('updateEvent')).toEqual([]);
+});

@@ -1,0 +1,70 @@
+import {screen} from '@testing-library/react-native';
+import {pressButton, renderOrganizerScreen} from '../../support/managedEvents';
+import {getCurrentRoute} from '../../support/renderScreen';
+
+const DAILY_JOINS = [
+  {date: '2027-06-01', joinCount: 2},
+  {date: '2027-06-02', joinCount: 5},
+];
+
+function renderDashboard(getDashboard) {
+  return renderOrganizerScreen('Dashboard', {responses: {getDashboard}});
+}
+
+test('shows the six totals', async () => {
+  renderDashboard({
+    dailyJoins: DAILY_JOINS,
+    totals: {
+      publishedCount: 18,
+      joinCount: 912,
+      favoriteCount: 1400,
+      viewCount: 12600,
+      followerCount: 7,
+      rating: 5,
+    },
+  });
+
+  for (const label of [
+    'Published: 18',
+    'Joins: 912',
+    'Favorites: 1.4k',
+    'Views: 12.6k',
+    'Followers: 7',
+    'Rating: 5.0',
+  ]) {
+    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+  }
+});
+
+test('invites a new organizer to create an event', async () => {
+  renderDashboard({dailyJoins: DAILY_JOINS});
+
+  await pressButton('Create an event');
+
+  expect(getCurrentRoute().name).toBe('EventEditor');
+});
+
+test('describes the chart for a screen reader', async () => {
+  renderDashboard({
+    dailyJoins: DAILY_JOINS,
+    joinChangePercent: 24,
+    events: {items: [{}]},
+  });
+
+  expect(await screen.findByLabelText('Jun 1: 2, Jun 2: 5')).toBeOnTheScreen();
+  expect(screen.getByText('+24%')).toBeOnTheScreen();
+});
+
+test('opens Event manage from a later page of the table', async () => {
+  renderDashboard(({query}) => ({
+    dailyJoins: DAILY_JOINS,
+    events: query.cursor
+      ? {items: [{title: 'Late set', viewCount: 9, drawEntryCount: 3}]}
+      : {items: [{title: 'Open mic'}], nextCursor: 'next'},
+  }));
+
+  await pressButton('Show more');
+  await pressButton('Late set, Views: 9, Saves: 0, Joins: 0, Entries: 3');
+
+  expect(getCurrentRoute().name).toBe('EventManage');
+});
