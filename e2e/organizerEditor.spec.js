@@ -39,6 +39,7 @@ test('a saved draft is listed for its organizer and hidden from others', async (
   api,
   app,
   page,
+  position,
 }) => {
   const organizer = await openNewEvent({api, app});
 
@@ -51,7 +52,9 @@ test('a saved draft is listed for its organizer and hidden from others', async (
   const [draft] = await listOwnEvents(organizer);
   const user = await api.createUser();
   await expect(user.get(`/events/${draft.id}`)).rejects.toThrow('404');
-  const feed = await user.get(`/events?lat=${draft.lat}&lng=${draft.lng}`);
+  const feed = await user.get(
+    `/events?lat=${position.lat}&lng=${position.lng}`,
+  );
   expect(feed.items).toEqual([]);
 });
 

@@ -125,6 +125,7 @@ export function useCreateAnnouncement(eventId) {
     mutationFn: text => createAnnouncement(eventId, text),
     invalidates: [['events', 'detail', eventId]],
     offlineMessage: 'Connect to send an announcement.',
+    isErrorInline: true,
     onSuccess: ({recipientCount}) =>
       showToast(
         `Sent to ${formatQuantity(recipientCount, 'person', 'people')}.`,

@@ -1,14 +1,14 @@
 """An organizer's access to their own events."""
 
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Double, case, cast, extract, func
+from sqlalchemy import Double, Label, bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from hereabouts.core.errors import ForbiddenError
 from hereabouts.events.errors import EventNotFoundError
-from hereabouts.events.models import Event
+from hereabouts.events.models import Event, EventCounters
 from hereabouts.events.public_values import PUBLIC_END_AT
 from hereabouts.events.service import lock_event
 from hereabouts.users.models import User
@@ -20,6 +20,14 @@ class NotEventOrganizerError(ForbiddenError):
 
 
 OWN_EVENT_ERRORS = (ForbiddenError, NotEventOrganizerError, EventNotFoundError)
+
+# The SQL equivalent of events.service.has_ended. Statements that use it take `now`.
+HAS_ENDED = Event.published_at.is_not(None) & (bindparam("now") >= PUBLIC_END_AT)
+START_SECONDS = func.date_part(
+    "epoch", func.coalesce(Event.start_at, Event.created_at), type_=Double
+)
+# Puts upcoming events soonest first and ended ones latest first.
+START_ORDER = case((HAS_ENDED, -START_SECONDS), else_=START_SECONDS)
 
 
 def check_ownership(event: Event, organizer: User) -> None:
@@ -43,12 +51,6 @@ async def lock_own_event(session: AsyncSession, organizer: User, event_id: UUID)
     return event
 
 
-def build_ended_condition(now: datetime) -> ColumnElement[bool]:
-    """Build the SQL equivalent of `events.service.has_ended`."""
-    return Event.published_at.is_not(None) & (now >= PUBLIC_END_AT)
-
-
-def build_start_order(now: datetime) -> ColumnElement[float]:
-    """Build a sort key that puts upcoming events soonest first and ended ones latest first."""
-    start_seconds = cast(extract("epoch", func.coalesce(Event.start_at, Event.created_at)), Double)
-    return case((build_ended_condition(now), -start_seconds), else_=start_seconds)
+def build_counter_column(counter: InstrumentedAttribute[int]) -> Label[int]:
+    """Unlike a join, a subquery is evaluated only for the rows that remain after LIMIT."""
+    return select(counter).where(EventCounters.event_id == Event.id).label(counter.key)

@@ -4,11 +4,11 @@ from sqlalchemy import ARRAY, DateTime, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.local_time import get_local_time
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.pagination import Page, PagedQuery, PageRequest
 from hereabouts.core.time import convert_to_zone, get_current_time
 from hereabouts.draws.models import Draw
 from hereabouts.events.models import Event, EventCounters, EventStatus
-from hereabouts.events.ownership import build_ended_condition, build_start_order
+from hereabouts.events.ownership import HAS_ENDED, START_ORDER, build_counter_column
 from hereabouts.events.public_values import PUBLIC_END_AT
 from hereabouts.media.posters import get_default_poster_key
 from hereabouts.media.sizes import MediaSize
@@ -20,18 +20,12 @@ from hereabouts.users.rating import compute_average_rating
 
 CHART_DAY_COUNT = 14
 
+COUNTERS = (EventCounters.view_count, EventCounters.favorite_count, EventCounters.join_count)
 IS_OWN_EVENT = Event.organizer_id == bindparam("organizer_id")
 SELECT_TOTALS = (
     select(
         func.count().filter(Event.status == EventStatus.PUBLISHED).label("published_count"),
-        *(
-            func.coalesce(func.sum(counter), 0).label(counter.key)
-            for counter in (
-                EventCounters.join_count,
-                EventCounters.favorite_count,
-                EventCounters.view_count,
-            )
-        ),
+        *(func.coalesce(func.sum(counter), 0).label(counter.key) for counter in COUNTERS),
     )
     .join_from(Event, EventCounters)
     .where(IS_OWN_EVENT)
@@ -51,16 +45,14 @@ SELECT_JOINS_BY_DAY = (
     )
     .group_by(DAY_NUMBER)
 )
-SELECT_EVENT_PERFORMANCE = (
+PERFORMANCE_PAGES = PagedQuery(
     select(
         *(Event.id, Event.title, Event.start_at, Event.time_zone),
         *(Event.category_id, Event.image_keys[1].label("image_key")),
-        *(EventCounters.view_count, EventCounters.favorite_count, EventCounters.join_count),
-        Draw.total_entries,
-    )
-    .join_from(Event, EventCounters)
-    .outerjoin(Draw)
-    .where(Event.published_at.is_not(None))
+        *map(build_counter_column, COUNTERS),
+        select(Draw.total_entries).where(Draw.event_id == Event.id).label("total_entries"),
+    ).where(IS_OWN_EVENT, Event.published_at.is_not(None)),
+    sort_key=(HAS_ENDED, START_ORDER, Event.id),
 )
 
 
@@ -100,12 +92,8 @@ def compute_change_percent(previous: list[DailyJoins], current: list[DailyJoins]
 async def list_event_performance(
     session: AsyncSession, organizer_id: UUID, page: PageRequest
 ) -> Page[EventPerformance]:
-    now = get_current_time()
-    row_page = await fetch_page(
-        session,
-        SELECT_EVENT_PERFORMANCE.where(Event.organizer_id == organizer_id),
-        page,
-        sort_key=(build_ended_condition(now), build_start_order(now), Event.id),
+    row_page = await PERFORMANCE_PAGES.fetch_page(
+        session, page, organizer_id=organizer_id, now=get_current_time()
     )
     items = [
         EventPerformance(

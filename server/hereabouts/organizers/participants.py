@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, case, func, select
+from sqlalchemy import ColumnElement, Text, bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.pagination import Page, PagedQuery, PageRequest
 from hereabouts.core.time import convert_to_zone
 from hereabouts.events.models import Event
 from hereabouts.media.sizes import MediaSize
@@ -16,6 +16,18 @@ from hereabouts.users.models import FORMER_MEMBER_NAME, User
 IS_MEMBER = User.deletion_requested_at.is_(None)
 PARTICIPANT_NAME = case((IS_MEMBER, User.display_name), else_=FORMER_MEMBER_NAME)
 JOIN_ORDER = (Participation.joined_at, Participation.user_id)
+PARTICIPANT_PAGES = PagedQuery(
+    select(
+        *(Participation.user_id, Participation.joined_at, Participation.checked_in_at),
+        *(PARTICIPANT_NAME, case((IS_MEMBER, User.photo_key))),
+    )
+    .join_from(Participation, User)
+    .where(
+        Participation.event_id == bindparam("event_id"),
+        Participation.status == ParticipationStatus.JOINED,
+    ),
+    JOIN_ORDER,
+)
 
 
 def fold_text(text: ColumnElement[str] | str) -> ColumnElement[str]:
@@ -26,28 +38,20 @@ async def list_participants(
     session: AsyncSession, event: Event, search_text: str, page: PageRequest
 ) -> Page[Participant]:
     """List who is joined, earliest first. A name must contain every word of `search_text`."""
-    statement = (
-        select(Participation, PARTICIPANT_NAME, case((IS_MEMBER, User.photo_key)))
-        .join(User)
-        .where(
-            Participation.event_id == event.id,
-            Participation.status == ParticipationStatus.JOINED,
-            *(
-                func.strpos(fold_text(PARTICIPANT_NAME), fold_text(word)) > 0
-                for word in search_text.split()
-            ),
-        )
-    )
-    row_page = await fetch_page(session, statement, page, sort_key=JOIN_ORDER)
+    query = PARTICIPANT_PAGES
+    if words := search_text.split():
+        matches = (func.strpos(fold_text(PARTICIPANT_NAME), fold_text(word)) > 0 for word in words)
+        query = PagedQuery(query.statement.where(*matches), JOIN_ORDER)
+    row_page = await query.fetch_page(session, page, event_id=event.id)
     items = [
         Participant(
-            user_id=participation.user_id,
+            user_id=user_id,
             display_name=display_name,
             photo_url=build_optional_media_url(photo_key, MediaSize.THUMBNAIL),
-            joined_at=convert_to_zone(participation.joined_at, event.time_zone),
-            checked_in_at=participation.checked_in_at,
+            joined_at=convert_to_zone(joined_at, event.time_zone),
+            checked_in_at=checked_in_at,
         )
-        for participation, display_name, photo_key in row_page.rows
+        for user_id, joined_at, checked_in_at, display_name, photo_key in row_page.rows
     ]
     return Page(items=items, next_cursor=row_page.next_cursor)
 

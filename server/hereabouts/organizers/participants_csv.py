@@ -2,10 +2,10 @@ import csv
 import io
 from collections.abc import AsyncIterator, Iterable, Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from hereabouts.core.database import SessionFactory
-from hereabouts.core.pagination import PageRequest, fetch_page
+from hereabouts.core.pagination import PagedQuery, PageRequest
 from hereabouts.core.time import convert_to_zone
 from hereabouts.events.models import Event
 from hereabouts.organizers.participants import JOIN_ORDER, PARTICIPANT_NAME
@@ -18,6 +18,16 @@ HEADER = ("displayName", "joinedAt", "status")
 BYTE_ORDER_MARK = "\ufeff"
 # Spreadsheets in some locales also accept the full-width forms of = + - @.
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\uff1d", "\uff0b", "\uff0d", "\uff20")
+
+ROW_PAGES = PagedQuery(
+    select(PARTICIPANT_NAME, Participation.joined_at)
+    .join_from(Participation, User)
+    .where(
+        Participation.event_id == bindparam("event_id"),
+        Participation.status == bindparam("status"),
+    ),
+    JOIN_ORDER,
+)
 
 
 def neutralize_formula(text: str) -> str:
@@ -37,15 +47,12 @@ async def stream_participants_csv(
     yield BYTE_ORDER_MARK + format_rows([HEADER])
     # One status at a time follows the index, which starts with the event and the status.
     for status in ParticipationStatus if include_left else [ParticipationStatus.JOINED]:
-        statement = (
-            select(PARTICIPANT_NAME, Participation.joined_at)
-            .join_from(Participation, User)
-            .where(Participation.event_id == event.id, Participation.status == status)
-        )
         page: PageRequest | None = PageRequest(limit=BATCH_SIZE)
         while page:
             async with session_factory() as session:
-                row_page = await fetch_page(session, statement, page, sort_key=JOIN_ORDER)
+                row_page = await ROW_PAGES.fetch_page(
+                    session, page, event_id=event.id, status=status
+                )
             yield format_rows(
                 (
                     neutralize_formula(name),

@@ -1,22 +1,27 @@
 """Reads an organizer's own events."""
 
-from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, func, select
+from sqlalchemy import Row, bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.pagination import Page, PagedQuery, PageRequest
 from hereabouts.core.time import convert_to_zone, get_current_time
 from hereabouts.draws.models import Draw
 from hereabouts.events.models import Event, EventCounters, EventStatus
-from hereabouts.events.ownership import build_ended_condition, build_start_order
-from hereabouts.events.service import build_share_url, has_ended
+from hereabouts.events.ownership import HAS_ENDED, START_ORDER, build_counter_column
+from hereabouts.events.service import build_share_url
 from hereabouts.media.posters import get_default_poster_key
 from hereabouts.media.sizes import MediaSize
 from hereabouts.media.urls import build_media_url, build_optional_media_url
 from hereabouts.participations.models import Participation
-from hereabouts.publishing.schemas import EventGroup, ManagedDrawSummary, ManagedEvent
+from hereabouts.publishing.schemas import (
+    EventGroup,
+    ManagedDrawSummary,
+    ManagedEvent,
+    ManagedEventSummary,
+)
 from hereabouts.publishing.state_machine import EventAction, is_allowed
 
 ORGANIZER_ACTIONS = (
@@ -24,82 +29,74 @@ ORGANIZER_ACTIONS = (
     *(EventAction.CANCEL, EventAction.DELETE, EventAction.ANNOUNCE),
 )
 GROUPS = list(EventGroup)
-COPIED_FIELD_NAMES = ManagedEvent.model_fields.keys() & Event.__table__.columns.keys()
-
-CHECKED_IN_COUNT = (
-    select(func.count())
-    .where(Participation.event_id == Event.id, Participation.checked_in_at.is_not(None))
-    .scalar_subquery()
-)
-SELECT_MANAGED_EVENTS = (
-    select(Event, EventCounters, Draw, CHECKED_IN_COUNT)
-    .select_from(Event)
-    .join(EventCounters)
-    .outerjoin(Draw)
+GROUP_INDEX = case(
+    ((Event.status != EventStatus.CANCELLED) & HAS_ENDED, GROUPS.index(EventGroup.ENDED)),
+    *((Event.status == status, GROUPS.index(EventGroup(status))) for status in EventStatus),
 )
 
-
-def get_group(event: Event) -> EventGroup:
-    is_ended = event.status != EventStatus.CANCELLED and has_ended(event)
-    return EventGroup.ENDED if is_ended else EventGroup(event.status)
-
-
-def build_group_index(now: datetime) -> ColumnElement[int]:
-    """Build the SQL equivalent of `GROUPS.index(get_group(event))`."""
-    is_ended = (Event.status != EventStatus.CANCELLED) & build_ended_condition(now)
-    return case(
-        (is_ended, GROUPS.index(EventGroup.ENDED)),
-        *((Event.status == status, GROUPS.index(EventGroup(status))) for status in EventStatus),
+SELECT_SUMMARIES = select(
+    *(Event.id, Event.status, Event.version, Event.title, Event.category_id),
+    *(Event.start_at, Event.end_at, Event.time_zone, Event.venue_name, Event.capacity),
+    *(Event.image_keys, Event.reject_reason, Event.published_at),
+    GROUP_INDEX.label("group_index"),
+    build_counter_column(EventCounters.join_count),
+    build_counter_column(EventCounters.waitlist_count),
+)
+SUMMARY_PAGES = PagedQuery(
+    SELECT_SUMMARIES.where(Event.organizer_id == bindparam("organizer_id")),
+    sort_key=(GROUP_INDEX, START_ORDER, Event.id),
+)
+SELECT_MANAGED_EVENT = (
+    SELECT_SUMMARIES.add_columns(
+        *(Event.organizer_id, Event.description, Event.address, Event.lat, Event.lng),
+        *(Event.price_text, Event.created_at, Draw),
+        build_counter_column(EventCounters.view_count),
+        build_counter_column(EventCounters.favorite_count),
+        select(func.count(Participation.checked_in_at))
+        .where(Participation.event_id == Event.id)
+        .label("checked_in_count"),
     )
+    .outerjoin_from(Event, Draw)
+    .where(Event.id == bindparam("event_id"))
+)
 
 
-def get_cover_key(event: Event) -> str | None:
-    if event.image_keys:
-        return event.image_keys[0]
-    return get_default_poster_key(event.category_id) if event.category_id else None
+def get_cover_key(row: Row[*tuple[Any, ...]]) -> str | None:
+    if row.image_keys:
+        return str(row.image_keys[0])
+    return get_default_poster_key(row.category_id) if row.category_id else None
 
 
-def build_managed_event(
-    event: Event, counters: EventCounters, draw: Draw | None, checked_in_count: int
-) -> ManagedEvent:
-    values = {name: getattr(event, name) for name in COPIED_FIELD_NAMES}
-    for name in ("start_at", "end_at"):
-        values[name] = values[name] and convert_to_zone(values[name], event.time_zone)
-    cover_key = get_cover_key(event)
+def build_summary_values(row: Row[*tuple[Any, ...]]) -> dict[str, Any]:
+    return row._asdict() | {
+        "group": GROUPS[row.group_index],
+        "start_at": row.start_at and convert_to_zone(row.start_at, row.time_zone),
+        "end_at": row.end_at and convert_to_zone(row.end_at, row.time_zone),
+        "thumbnail_url": build_optional_media_url(get_cover_key(row), MediaSize.THUMBNAIL),
+    }
+
+
+async def load_managed_event(session: AsyncSession, event: Event) -> ManagedEvent:
+    result = await session.execute(
+        SELECT_MANAGED_EVENT, {"event_id": event.id, "now": get_current_time()}
+    )
+    row = result.one()
     return ManagedEvent(
-        **values,
-        group=get_group(event),
+        **build_summary_values(row),
         allowed_actions=[action for action in ORGANIZER_ACTIONS if is_allowed(event, action)],
-        images=[build_media_url(key, MediaSize.FULL) for key in event.image_keys],
-        image_thumbnail_urls=[
-            build_media_url(key, MediaSize.THUMBNAIL) for key in event.image_keys
-        ],
-        cover_url=build_optional_media_url(cover_key, MediaSize.CARD),
-        thumbnail_url=build_optional_media_url(cover_key, MediaSize.THUMBNAIL),
+        images=[build_media_url(key, MediaSize.FULL) for key in row.image_keys],
+        image_thumbnail_urls=[build_media_url(key, MediaSize.THUMBNAIL) for key in row.image_keys],
+        cover_url=build_optional_media_url(get_cover_key(row), MediaSize.CARD),
         share_url=build_share_url(event.id),
-        view_count=counters.view_count,
-        favorite_count=counters.favorite_count,
-        join_count=counters.join_count,
-        waitlist_count=counters.waitlist_count,
-        checked_in_count=checked_in_count,
-        draw=ManagedDrawSummary.model_validate(draw) if draw else None,
+        draw=row.Draw and ManagedDrawSummary.model_validate(row.Draw),
     )
-
-
-async def load_managed_event(session: AsyncSession, event_id: UUID) -> ManagedEvent:
-    result = await session.execute(SELECT_MANAGED_EVENTS.where(Event.id == event_id))
-    return build_managed_event(*result.one())
 
 
 async def list_managed_events(
     session: AsyncSession, organizer_id: UUID, page: PageRequest
-) -> Page[ManagedEvent]:
-    now = get_current_time()
-    row_page = await fetch_page(
-        session,
-        SELECT_MANAGED_EVENTS.where(Event.organizer_id == organizer_id),
-        page,
-        sort_key=(build_group_index(now), build_start_order(now), Event.id),
+) -> Page[ManagedEventSummary]:
+    row_page = await SUMMARY_PAGES.fetch_page(
+        session, page, organizer_id=organizer_id, now=get_current_time()
     )
-    items = [build_managed_event(*row) for row in row_page.rows]
+    items = [ManagedEventSummary(**build_summary_values(row)) for row in row_page.rows]
     return Page(items=items, next_cursor=row_page.next_cursor)

@@ -22,6 +22,7 @@ from hereabouts.publishing.schemas import (
     EventCreate,
     EventUpdate,
     ManagedEvent,
+    ManagedEventSummary,
     SentAnnouncement,
 )
 from hereabouts.publishing.state_machine import TRANSITION_ERRORS
@@ -41,7 +42,7 @@ LockedEvent = Annotated[Event, Depends(lock_path_event)]
 
 
 async def commit_event(session: AsyncSession, event: Event) -> ManagedEvent:
-    managed_event = await load_managed_event(session, event.id)
+    managed_event = await load_managed_event(session, event)
     await session.commit()
     return managed_event
 
@@ -49,7 +50,7 @@ async def commit_event(session: AsyncSession, event: Event) -> ManagedEvent:
 @router.get("/me/events", responses=declare_errors(ForbiddenError))
 async def list_own_events(
     session: DatabaseSession, organizer: OrganizerUser, page: PageQuery
-) -> Page[ManagedEvent]:
+) -> Page[ManagedEventSummary]:
     """List the organizer's events, ordered by `group`."""
     return await list_managed_events(session, organizer.id, page)
 
@@ -59,7 +60,7 @@ async def get_managed_event(
     event_id: PathId, session: DatabaseSession, organizer: OrganizerUser
 ) -> ManagedEvent:
     event = await get_own_event(session, organizer, event_id)
-    return await load_managed_event(session, event.id)
+    return await load_managed_event(session, event)
 
 
 @router.post(

@@ -28,6 +28,7 @@ def collapse_whitespace(text: str) -> str:
 
 # Pasted text brings line breaks, which would break a card's layout and a mail's subject.
 SINGLE_LINE = AfterValidator(collapse_whitespace)
+EventVersion = Annotated[int, Field(ge=1, lt=2**31)]
 
 
 class EventFields(Schema):
@@ -53,7 +54,7 @@ class EventCreate(EventFields):
 
 
 class EventUpdate(EventFields):
-    version: int
+    version: EventVersion
 
 
 class EventGroup(StrEnum):
@@ -72,40 +73,45 @@ class ManagedDrawSummary(Schema):
     status: DrawStatus
 
 
-class ManagedEvent(Schema):
-    """An event as its organizer sees it: the latest values, which a draft may lack."""
+class ManagedEventSummary(Schema):
+    """An event in its organizer's list: the latest values, which a draft may lack."""
 
     id: UUID
-    organizer_id: UUID
     status: EventStatus
     group: EventGroup
-    allowed_actions: list[EventAction]
     version: int
     title: str
-    description: str
-    category_id: CategoryId | None
     start_at: datetime | None
     end_at: datetime | None
     time_zone: str
     venue_name: str
+    capacity: int | None
+    thumbnail_url: str | None
+    reject_reason: str | None
+    join_count: int
+    waitlist_count: int
+    published_at: datetime | None
+
+
+class ManagedEvent(ManagedEventSummary):
+    """Everything that the editor and Event manage show."""
+
+    organizer_id: UUID
+    allowed_actions: list[EventAction]
+    description: str
+    category_id: CategoryId | None
     address: str | None
     lat: float | None
     lng: float | None
-    capacity: int | None
     price_text: str | None
     images: list[str]
     image_thumbnail_urls: list[str]
     cover_url: str | None
-    thumbnail_url: str | None
     share_url: str
-    reject_reason: str | None
     view_count: int
     favorite_count: int
-    join_count: int
-    waitlist_count: int
     checked_in_count: int
     draw: ManagedDrawSummary | None
-    published_at: datetime | None
     created_at: datetime
 
 

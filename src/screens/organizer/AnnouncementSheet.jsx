@@ -1,7 +1,8 @@
 import {object} from 'yup';
 import {FormSheet} from '../../components/FormSheet';
-import {Button, FormTextField, Text} from '../../components/ui';
+import {Button, FormTextField, Notice, Text} from '../../components/ui';
 import {useCreateAnnouncement} from '../../hooks/useManagedEvents';
+import {getErrorMessage} from '../../services/ApiError';
 import {buildTextSchema} from '../../utils/validation';
 
 const MAX_TEXT_LENGTH = 500;
@@ -34,6 +35,13 @@ export function AnnouncementSheet({event, isVisible, onClose}) {
             maxCodePoints={MAX_TEXT_LENGTH}
             multiline
           />
+          {createAnnouncement.error && (
+            <Notice
+              tone="danger"
+              icon="alert-circle-outline"
+              message={getErrorMessage(createAnnouncement.error)}
+            />
+          )}
           <Button
             label="Send"
             isPending={isSubmitting}
