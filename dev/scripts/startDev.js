@@ -68,6 +68,9 @@ function startServices({metroPort}) {
   );
 }
 
+// A test run that is killed closes the IPC channel without running its teardown.
+process.once('disconnect', () => process.kill(process.pid, 'SIGTERM'));
+
 const ports = getPorts();
 checkPrerequisites();
 startServices(ports).result.then(

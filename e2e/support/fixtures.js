@@ -28,7 +28,9 @@ const test = baseTest.extend({
   },
 
   page: ({page, pageErrors}, use) => {
-    page.on('pageerror', error => pageErrors.push(error.stack || error.message));
+    page.on('pageerror', error =>
+      pageErrors.push(error.stack || error.message),
+    );
     return use(page);
   },
 
@@ -38,7 +40,9 @@ const test = baseTest.extend({
   otherApp: async ({browser, pageErrors, position}, use) => {
     const context = await browser.newContext();
     const page = await context.newPage();
-    page.on('pageerror', error => pageErrors.push(error.stack || error.message));
+    page.on('pageerror', error =>
+      pageErrors.push(error.stack || error.message),
+    );
     await use(createApp(page, position));
     await context.close();
   },
