@@ -1,11 +1,19 @@
 from fastapi import APIRouter
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from hereabouts.auth.dependencies import CurrentUser
 from hereabouts.coins.models import CoinTransaction
 from hereabouts.coins.schemas import CoinTransactionResponse
 from hereabouts.core.dependencies import DatabaseSession
-from hereabouts.core.pagination import Page, PageQuery, fetch_page
+from hereabouts.core.pagination import Page, PagedQuery, PageQuery
+
+TRANSACTIONS_QUERY = PagedQuery(
+    select(*CoinTransaction.__table__.columns).where(
+        CoinTransaction.user_id == bindparam("user_id")
+    ),
+    sort_key=(CoinTransaction.created_at, CoinTransaction.id),
+    descending=True,
+)
 
 router = APIRouter(tags=["Coins"])
 
@@ -15,14 +23,8 @@ async def list_coin_transactions(
     session: DatabaseSession, user: CurrentUser, page: PageQuery
 ) -> Page[CoinTransactionResponse]:
     """List the user's ledger, newest first."""
-    row_page = await fetch_page(
-        session,
-        select(CoinTransaction).where(CoinTransaction.user_id == user.id),
-        page,
-        sort_key=(CoinTransaction.created_at, CoinTransaction.id),
-        descending=True,
-    )
+    row_page = await TRANSACTIONS_QUERY.fetch_page(session, page, user_id=user.id)
     return Page(
-        items=[CoinTransactionResponse.model_validate(row[0]) for row in row_page.rows],
+        items=[CoinTransactionResponse.model_validate(row) for row in row_page.rows],
         next_cursor=row_page.next_cursor,
     )

@@ -3,11 +3,24 @@
 from dataclasses import asdict, dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, exists, func, insert, literal, select, update
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Insert,
+    Integer,
+    Select,
+    Text,
+    bindparam,
+    exists,
+    func,
+    insert,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.coins.models import CoinReason, CoinTransaction
-from hereabouts.core.errors import ConflictError
+from hereabouts.core.errors import ConflictError, UnauthorizedError
 from hereabouts.core.time import get_current_time
 from hereabouts.users.models import User
 from hereabouts.users.service import lock_user
@@ -15,12 +28,44 @@ from hereabouts.users.service import lock_user
 PROFILE_REWARD = 50
 SHARE_APP_REWARD = 10
 
+
+def _build_ledger_insert(user_id: ColumnElement[UUID], amount: ColumnElement[int]) -> Insert:
+    """Build an insert of one row per user, which takes `CoinSource.build_parameters()`."""
+    values = {
+        "id": func.gen_random_uuid(),
+        "user_id": user_id,
+        "amount": amount,
+        "reason": bindparam("source_reason", type_=Text),
+        "ref_id": bindparam("source_ref_id", type_=Text),
+        "description": bindparam("source_description", type_=Text),
+        "created_at": bindparam("now", type_=DateTime(timezone=True)),
+    }
+    return insert(CoinTransaction).from_select(list(values), select(*values.values()))
+
+
 SELECT_HAS_TRANSACTION = select(
     exists().where(
         CoinTransaction.user_id == bindparam("user_id"),
         CoinTransaction.reason == bindparam("reason"),
         CoinTransaction.ref_id == bindparam("ref_id"),
     )
+)
+
+DEBITED_USER = (
+    update(User)
+    .where(
+        User.id == bindparam("debited_user_id"),
+        User.coin_balance >= bindparam("cost"),
+        User.suspended_at.is_(None),
+        User.deletion_requested_at.is_(None),
+    )
+    .values(coin_balance=User.coin_balance - bindparam("cost"))
+    .returning(User.id, User.coin_balance)
+    .cte("debited_user")
+)
+# One statement, because a draw's lock is held while it runs.
+DEBIT_COINS = select(DEBITED_USER.c.coin_balance).add_cte(
+    _build_ledger_insert(DEBITED_USER.c.id, -bindparam("cost", type_=Integer)).cte("ledger_row")
 )
 
 
@@ -36,6 +81,14 @@ class CoinSource:
     reason: CoinReason
     ref_id: str
     description: str
+
+    def build_parameters(self) -> dict[str, object]:
+        return {
+            "source_reason": self.reason.value,
+            "source_ref_id": self.ref_id,
+            "source_description": self.description,
+            "now": get_current_time(),
+        }
 
 
 PROFILE_SOURCE = CoinSource(CoinReason.PROFILE, "profile", "Completed your profile")
@@ -53,18 +106,25 @@ async def credit_coins(
     user = await lock_user(session, user_id)
     if await has_transaction(session, user_id, source):
         return 0
-    _add_transaction(session, user, amount, source)
+    user.coin_balance += amount
+    session.add(CoinTransaction(user_id=user_id, amount=amount, **asdict(source)))
     return amount
 
 
-def debit_coins(session: AsyncSession, locked_user: User, amount: int, source: CoinSource) -> None:
-    """Debit `amount` from a user that `lock_user` returned in this transaction."""
-    if locked_user.coin_balance < amount:
-        raise InsufficientBalanceError(
-            f"You don't have enough coins: this costs {amount} "
-            f"and you have {locked_user.coin_balance}."
-        )
-    _add_transaction(session, locked_user, -amount, source)
+async def debit_coins(session: AsyncSession, user_id: UUID, cost: int, source: CoinSource) -> int:
+    """Debit `cost` from an active user, which locks the user, and return the new balance."""
+    parameters = source.build_parameters() | {"debited_user_id": user_id, "cost": cost}
+    balance: int | None = await session.scalar(DEBIT_COINS, parameters)
+    if balance is not None:
+        return balance
+
+    user = await lock_user(session, user_id)
+    # A suspension can commit between authentication and the debit.
+    if not user.is_active:
+        raise UnauthorizedError
+    raise InsufficientBalanceError(
+        f"You don't have enough coins: this costs {cost} and you have {user.coin_balance}."
+    )
 
 
 async def credit_coins_in_bulk(
@@ -78,18 +138,9 @@ async def credit_coins_in_bulk(
         .order_by(User.id)
         .with_for_update(key_share=True)
     )
-    values = {
-        "id": func.gen_random_uuid(),
-        "user_id": user_id,
-        "amount": amount,
-        "reason": literal(source.reason.value),
-        "ref_id": literal(source.ref_id),
-        "description": literal(source.description),
-        "created_at": literal(get_current_time()),
-    }
-    await session.execute(
-        insert(CoinTransaction).from_select(list(values), select(*values.values()))
-    )
+    # The session would read the parameters as the values of one row.
+    connection = await session.connection()
+    await connection.execute(_build_ledger_insert(user_id, amount), source.build_parameters())
     await session.execute(
         update(User).where(User.id == user_id).values(coin_balance=User.coin_balance + amount)
     )
@@ -97,10 +148,3 @@ async def credit_coins_in_bulk(
 
 async def award_profile_completion(session: AsyncSession, user: User) -> None:
     await credit_coins(session, user.id, PROFILE_REWARD, PROFILE_SOURCE)
-
-
-def _add_transaction(
-    session: AsyncSession, locked_user: User, amount: int, source: CoinSource
-) -> None:
-    locked_user.coin_balance += amount
-    session.add(CoinTransaction(user_id=locked_user.id, amount=amount, **asdict(source)))

@@ -1,11 +1,11 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, func, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.coins.models import CoinReason
 from hereabouts.coins.service import CoinSource, debit_coins
-from hereabouts.core.errors import UnauthorizedError
 from hereabouts.core.time import get_current_time
 from hereabouts.draws import errors
 from hereabouts.draws.models import Draw, DrawEntry, DrawStatus
@@ -15,9 +15,18 @@ from hereabouts.draws.status import get_draw_status
 from hereabouts.events.errors import OwnEventError
 from hereabouts.events.models import Event
 from hereabouts.users.models import User, UserRole
-from hereabouts.users.service import lock_user
 
-# Entries into one draw are serialized by its lock, so these statements are built only once.
+ENTRY_COLUMN_NAMES = (
+    "id",
+    "draw_id",
+    "user_id",
+    "first_number",
+    "count",
+    "idempotency_key",
+    "created_at",
+)
+
+# Entries into one draw are serialized by its lock, so the statements under it are few and prebuilt.
 SELECT_DRAW_FOR_ENTRY = (
     select_draws_for_update(Draw.id == bindparam("draw_id"), Event.published_at.is_not(None))
     .join(Event)
@@ -38,6 +47,20 @@ SELECT_PREVIOUS_ENTRIES = select(
     )
     .scalar_subquery(),
 )
+INSERT_ENTRY = (
+    insert(DrawEntry)
+    .values({name: bindparam(f"entry_{name}") for name in ENTRY_COLUMN_NAMES})
+    .on_conflict_do_nothing(index_elements=["user_id", "idempotency_key"])
+    .returning(DrawEntry.draw_id, DrawEntry.count)
+    .cte("inserted_entry")
+)
+ADD_ENTRY = (
+    update(Draw)
+    .where(Draw.id == INSERT_ENTRY.c.draw_id)
+    .values(total_entries=Draw.total_entries + INSERT_ENTRY.c["count"])
+    .returning(Draw.total_entries)
+    .execution_options(synchronize_session=False)
+)
 
 
 async def enter_draw(
@@ -52,7 +75,6 @@ async def enter_draw(
     if row is None:
         raise errors.DrawNotFoundError
     draw, organizer_id, is_event_listed = row
-    user = await lock_user(session, user.id)
 
     parameters = {"user_id": user.id, "draw_id": draw_id, "idempotency_key": idempotency_key}
     result = await session.execute(SELECT_PREVIOUS_ENTRIES, parameters)
@@ -61,7 +83,8 @@ async def enter_draw(
         entry = await session.get_one(DrawEntry, repeated_entry_id)
         if (entry.draw_id, entry.count) != (draw_id, request.count):
             raise errors.IdempotencyKeyReusedError
-        return _build_receipt(draw, entry, user)
+        await session.refresh(user, ["coin_balance"])
+        return _build_receipt(draw, entry, draw.total_entries, user.coin_balance)
 
     _check_entrant(user, organizer_id)
     _check_draw_is_open(draw, is_event_listed)
@@ -74,18 +97,20 @@ async def enter_draw(
         first_number=draw.total_entries + 1,
         count=request.count,
         idempotency_key=idempotency_key,
+        created_at=get_current_time(),
     )
     source = CoinSource(CoinReason.DRAW_ENTRY, str(entry.id), draw.prize)
-    debit_coins(session, user, draw.entry_cost * entry.count, source)
-    draw.total_entries += entry.count
-    session.add(entry)
-    return _build_receipt(draw, entry, user)
+    balance = await debit_coins(session, user.id, draw.entry_cost * entry.count, source)
+    total_entries = await session.scalar(
+        ADD_ENTRY, {f"entry_{name}": getattr(entry, name) for name in ENTRY_COLUMN_NAMES}
+    )
+    # The key was used at the same moment in another draw, whose lock is not held here.
+    if total_entries is None:
+        raise errors.IdempotencyKeyReusedError
+    return _build_receipt(draw, entry, total_entries, balance)
 
 
 def _check_entrant(user: User, organizer_id: UUID) -> None:
-    # A suspension can commit between authentication and the user's lock.
-    if not user.is_active:
-        raise UnauthorizedError
     if user.role == UserRole.MODERATOR:
         raise errors.ModeratorEntryError
     if user.id == organizer_id:
@@ -114,13 +139,15 @@ def _check_request(draw: Draw, request: DrawEntryRequest, entry_count: int) -> N
         )
 
 
-def _build_receipt(draw: Draw, entry: DrawEntry, user: User) -> DrawEntryReceipt:
+def _build_receipt(
+    draw: Draw, entry: DrawEntry, total_entries: int, coin_balance: int
+) -> DrawEntryReceipt:
     return DrawEntryReceipt(
         id=entry.id,
         draw_id=draw.id,
         first_number=entry.first_number,
         count=entry.count,
         seed_hash=draw.seed_hash,
-        total_entries=draw.total_entries,
-        coin_balance=user.coin_balance,
+        total_entries=total_entries,
+        coin_balance=coin_balance,
     )

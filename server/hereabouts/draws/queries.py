@@ -1,14 +1,15 @@
 from collections import defaultdict
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Float, Uuid, any_, bindparam, case, cast, func, select
+from sqlalchemy import Float, Row, Uuid, any_, bindparam, case, cast, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.pagination import Page, PagedQuery, PageRequest
 from hereabouts.draws.errors import DrawNotFoundError
 from hereabouts.draws.models import Draw, DrawEntry, DrawStatus
-from hereabouts.draws.responses import build_draw_response
+from hereabouts.draws.responses import RESPONSE_COLUMNS, build_draw_response
 from hereabouts.draws.schemas import DrawManagement, DrawResponse
 from hereabouts.draws.terms import has_editable_terms
 from hereabouts.events.models import Event
@@ -19,7 +20,7 @@ HAS_VIEWER_ENTERED = Draw.id.in_(
     select(DrawEntry.draw_id).where(DrawEntry.user_id == bindparam("viewer_id"))
 )
 SELECT_DRAW = (
-    select(Draw, Event)
+    select(*RESPONSE_COLUMNS, Event)
     .join(Event, Event.id == Draw.event_id)
     .join(User, User.id == Event.organizer_id)
     # Entrants keep access to their result after the organizer's account is deleted.
@@ -38,27 +39,33 @@ SELECT_VIEWER_AND_VOIDED_ENTRIES = (
 
 IS_OPEN = Draw.status == DrawStatus.OPEN
 CLOSE_TIMESTAMP = cast(func.extract("epoch", Draw.closes_at), Float)
-SELECT_ENTERED_DRAWS = (
-    select(Draw, Event).join(Event, Event.id == Draw.event_id).where(HAS_VIEWER_ENTERED)
+IS_UNCOLLECTED_WIN = (Draw.winner_user_id == bindparam("viewer_id")) & Draw.redeemed_at.is_(None)
+ENTERED_DRAWS_QUERY = PagedQuery(
+    select(*RESPONSE_COLUMNS).join(Event, Event.id == Draw.event_id).where(HAS_VIEWER_ENTERED),
+    sort_key=(
+        case((IS_UNCOLLECTED_WIN, 0), (IS_OPEN, 1), else_=2),
+        case((IS_OPEN, CLOSE_TIMESTAMP), else_=-CLOSE_TIMESTAMP),
+        Draw.id,
+    ),
 )
 
 
 async def get_visible_draw(
     session: AsyncSession, draw_id: UUID, viewer: User | None
-) -> tuple[Draw, Event]:
+) -> Row[*tuple[Any, ...]]:
     parameters = {"draw_id": draw_id, "viewer_id": viewer.id if viewer else None}
     row = (await session.execute(SELECT_DRAW, parameters)).one_or_none()
     if row is None or not is_visible_to(row.Event, viewer):
         raise DrawNotFoundError
-    return row.Draw, row.Event
+    return row
 
 
 async def load_draw(session: AsyncSession, draw_id: UUID, viewer: User | None) -> DrawResponse:
-    draw, event = await get_visible_draw(session, draw_id, viewer)
+    row = await get_visible_draw(session, draw_id, viewer)
     entries_by_draw_id = await _load_entries(session, [draw_id], viewer)
-    response = build_draw_response(draw, event, viewer, entries_by_draw_id[draw_id])
-    if viewer and viewer.id == event.organizer_id:
-        response.management = await _load_management(session, draw)
+    response = build_draw_response(row, viewer, entries_by_draw_id[draw_id])
+    if viewer and viewer.id == row.organizer_id:
+        response.management = await _load_management(session, row.Draw)
     return response
 
 
@@ -66,21 +73,10 @@ async def list_entered_draws(
     session: AsyncSession, user: User, page: PageRequest
 ) -> Page[DrawResponse]:
     """List uncollected wins, then open draws closing soonest, then the rest, newest first."""
-    is_uncollected_win = (Draw.winner_user_id == user.id) & Draw.redeemed_at.is_(None)
-    row_page = await fetch_page(
-        session,
-        SELECT_ENTERED_DRAWS.params(viewer_id=user.id),
-        page,
-        sort_key=(
-            case((is_uncollected_win, 0), (IS_OPEN, 1), else_=2),
-            case((IS_OPEN, CLOSE_TIMESTAMP), else_=-CLOSE_TIMESTAMP),
-            Draw.id,
-        ),
-    )
-    entries_by_draw_id = await _load_entries(session, [draw.id for draw, _ in row_page.rows], user)
+    row_page = await ENTERED_DRAWS_QUERY.fetch_page(session, page, viewer_id=user.id)
+    entries_by_draw_id = await _load_entries(session, [row.Draw.id for row in row_page.rows], user)
     items = [
-        build_draw_response(draw, event, user, entries_by_draw_id[draw.id])
-        for draw, event in row_page.rows
+        build_draw_response(row, user, entries_by_draw_id[row.Draw.id]) for row in row_page.rows
     ]
     return Page(items=items, next_cursor=row_page.next_cursor)
 

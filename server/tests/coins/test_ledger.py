@@ -4,7 +4,10 @@ import pytest
 from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
-from hereabouts.coins.service import award_profile_completion
+from hereabouts.coins.models import CoinReason
+from hereabouts.coins.service import CoinSource, award_profile_completion, debit_coins
+from hereabouts.core.errors import UnauthorizedError
+from hereabouts.core.time import get_current_time
 from hereabouts.users.models import User
 
 
@@ -39,6 +42,13 @@ async def test_concurrent_profile_completions_pay_50_once(
 
     assert await get_coin_balance(user) == 50
     await assert_totals_reconcile()
+
+
+async def test_user_suspended_since_authentication_is_not_debited(session, create_user):
+    user = await create_user(coin_balance=50, suspended_at=get_current_time())
+
+    with pytest.raises(UnauthorizedError):
+        await debit_coins(session, user.id, 10, CoinSource(CoinReason.DRAW_ENTRY, "1", "Prize"))
 
 
 async def test_database_refuses_a_negative_balance(session, create_user):

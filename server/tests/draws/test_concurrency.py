@@ -50,6 +50,21 @@ async def test_concurrent_retries_charge_once(draw, create_user, post_draw_entry
     assert await get_coin_balance(user) == 40
 
 
+async def test_one_key_sent_to_several_draws_at_once_charges_once(
+    create_draw, create_user, post_draw_entry, get_coin_balance, assert_totals_reconcile
+):
+    user = await create_user(coin_balance=50)
+    draws = [await create_draw() for _ in range(4)]
+
+    responses = await asyncio.gather(
+        *(post_draw_entry(user, draw, idempotency_key="key-1") for draw in draws)
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
+    assert await get_coin_balance(user) == 40
+    await assert_totals_reconcile()
+
+
 async def test_two_workers_pick_one_winner_and_send_one_notice_per_entrant(
     draw, create_entrant, expire_draw, run_job, get_draw, list_notifications
 ):
