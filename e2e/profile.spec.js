@@ -10,6 +10,12 @@ async function openProfile(app, user) {
   await app.openTab('Profile');
 }
 
+async function openPhotoEditor(app, user, file) {
+  await openProfile(app, user);
+  await getButton(app.page, 'Add photo').click();
+  await choosePhoto(app.page, file);
+}
+
 /** A 600x400 PNG: red and green on the top row, blue and white below. */
 async function createQuadrantPhoto(page) {
   const dataUrl = await page.evaluate(() => {
@@ -54,9 +60,7 @@ function sampleQuadrants(page, buffer) {
 }
 
 test('completing the profile pays 50 coins', async ({api, app, page}) => {
-  await openProfile(app, await api.createUser());
-  await getButton(page, 'Add photo').click();
-  await choosePhoto(page);
+  await openPhotoEditor(app, await api.createUser());
   await getButton(page, 'Save').click();
 
   await getButton(page, 'Edit profile').click();
@@ -97,9 +101,7 @@ for (const {name, buttonNames, dragOffset} of [
     page,
   }) => {
     const user = await api.createUser();
-    await openProfile(app, user);
-    await getButton(page, 'Add photo').click();
-    await choosePhoto(page, await createQuadrantPhoto(page));
+    await openPhotoEditor(app, user, await createQuadrantPhoto(page));
     await page.getByRole('radio', {name: 'Cool'}).click();
     for (const buttonName of buttonNames) {
       await getButton(page, buttonName).click();
@@ -128,9 +130,7 @@ test('a failed upload changes nothing and can be retried', async ({
   page,
 }) => {
   const user = await api.createUser();
-  await openProfile(app, user);
-  await getButton(page, 'Add photo').click();
-  await choosePhoto(page);
+  await openPhotoEditor(app, user);
   await page.route('**/media', route => route.abort(), {times: 1});
 
   await getButton(page, 'Save').click();

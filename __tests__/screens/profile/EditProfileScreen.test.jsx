@@ -1,16 +1,8 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
 import {buildUser} from '../../support/fixtures';
+import {pressControl} from '../../support/pressControl';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function enterText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -26,8 +18,8 @@ test('saves the trimmed fields and leaves without a question', async () => {
   await enterText('Name', ' Zoë Kim ');
   await enterText('Bio', ' ');
   await enterText('Instagram', '@zoe');
-  await userEvent.press(screen.getByRole('checkbox', {name: 'Music'}));
-  await pressButton('Save');
+  await pressControl('Music', 'checkbox');
+  await pressControl('Save');
 
   await waitFor(() => expect(getCurrentRoute().name).not.toBe('EditProfile'));
   expect(server.getRequests('updateCurrentUser')[0].body).toEqual({
@@ -51,9 +43,10 @@ test('refuses an empty name without a request', async () => {
   const {server} = renderScreen('EditProfile');
 
   await enterText('Name', ' ');
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Enter your name.')).toBeVisible();
+  expect(screen.getByText('Name: Enter your name.')).toBeOnTheScreen();
   expect(server.getRequests('updateCurrentUser')).toEqual([]);
 });
 
@@ -64,7 +57,7 @@ test('shows a server field error and keeps the typed text', async () => {
   });
 
   await enterText('Bio', 'Typed text');
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText(fieldErrors.bio)).toBeVisible();
   expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Typed text');
@@ -74,7 +67,7 @@ test('asks before discarding changes', async () => {
   renderScreen('EditProfile');
 
   await enterText('Bio', 'Typed text');
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
   expect(getCurrentRoute().name).toBe('EditProfile');

@@ -1,15 +1,12 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {
   NETWORK_ERROR,
   PENDING_RESPONSE,
 } from '../../../dev/server/createInMemoryServer';
 import {loadDrafts, storeDraft} from '../../../src/services/draftStore';
 import {buildUser} from '../../support/fixtures';
+import {pressControl} from '../../support/pressControl';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 test('shows the name, city, categories and coin balance', async () => {
   const user = buildUser({
@@ -28,7 +25,7 @@ test('shows the name, city, categories and coin balance', async () => {
 test('offers a guest Sign in', async () => {
   renderScreen('Profile', {user: null});
 
-  await pressButton('Sign in');
+  await pressControl('Sign in');
 
   expect(getCurrentRoute().name).toBe('SignIn');
 });
@@ -52,8 +49,8 @@ test('a participant becomes an organizer after confirming', async () => {
     },
   });
 
-  await pressButton(/^Switch to organizer mode/);
-  await pressButton('Start organizing');
+  await pressControl(/^Switch to organizer mode/);
+  await pressControl('Start organizing');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Dashboard'));
 });
@@ -64,7 +61,7 @@ test('an organizer switches mode without a request', async () => {
     responses: {getDashboard: PENDING_RESPONSE},
   });
 
-  await pressButton(/^Switch to organizer mode/);
+  await pressControl(/^Switch to organizer mode/);
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Dashboard'));
   expect(server.getRequests('acquireOrganizerRole')).toEqual([]);
@@ -73,8 +70,8 @@ test('an organizer switches mode without a request', async () => {
 test('shows the chosen appearance', async () => {
   renderScreen('Profile');
 
-  await pressButton('Appearance, System');
-  await userEvent.press(await screen.findByRole('radio', {name: 'Dark'}));
+  await pressControl('Appearance, System');
+  await pressControl('Dark', 'radio');
 
   expect(
     await screen.findByRole('button', {name: 'Appearance, Dark'}),
@@ -88,9 +85,9 @@ test('removes the photo after confirming', async () => {
     responses: {updateCurrentUser: ({body}) => ({...user, ...body})},
   });
 
-  await pressButton('Change photo');
-  await pressButton('Remove photo');
-  await pressButton('Remove');
+  await pressControl('Change photo');
+  await pressControl('Remove photo');
+  await pressControl('Remove');
 
   expect(await screen.findByRole('button', {name: 'Add photo'})).toBeVisible();
 });
@@ -99,8 +96,8 @@ test('explains a refused camera permission', async () => {
   const takePhoto = jest.fn().mockRejectedValue({code: 'permission'});
   renderScreen('Profile', {platform: {imagePicker: {takePhoto}}});
 
-  await pressButton('Add photo');
-  await pressButton('Take a photo');
+  await pressControl('Add photo');
+  await pressControl('Take a photo');
 
   expect(
     await screen.findByText(/Allow access to your camera/),
@@ -117,9 +114,9 @@ test('Sign out warns about unsynced drafts and then discards them', async () => 
   });
   renderScreen('Profile', {user, responses: {signOut: NETWORK_ERROR}});
 
-  await pressButton('Sign out');
+  await pressControl('Sign out');
   expect(await screen.findByText('1 draft not synced')).toBeVisible();
-  await pressButton('Discard and sign out');
+  await pressControl('Discard and sign out');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('SignIn'));
   expect(await loadDrafts(user.id)).toEqual([]);

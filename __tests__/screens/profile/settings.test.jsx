@@ -1,17 +1,14 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {
   createErrorResponse,
   PENDING_RESPONSE,
 } from '../../../dev/server/createInMemoryServer';
 import {buildUser} from '../../support/fixtures';
+import {pressControl} from '../../support/pressControl';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 
 const REFUSAL = createErrorResponse(503, {message: 'Try again later.'});
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, {name}));
-}
 
 describe('notification settings', () => {
   const user = buildUser({
@@ -24,7 +21,7 @@ describe('notification settings', () => {
       responses: {updateCurrentUser: PENDING_RESPONSE},
     });
 
-    await pressControl('switch', /^Prize draws/);
+    await pressControl(/^Prize draws/, 'switch');
 
     expect(
       await screen.findByRole('switch', {name: /^Prize draws/, checked: false}),
@@ -40,7 +37,7 @@ describe('notification settings', () => {
       responses: {updateCurrentUser: REFUSAL},
     });
 
-    await pressControl('switch', /^Reminders/);
+    await pressControl(/^Reminders/, 'switch');
 
     await screen.findByText('Try again later.');
     expect(
@@ -51,8 +48,8 @@ describe('notification settings', () => {
 
 describe('account deletion', () => {
   async function confirmDeletion() {
-    await pressControl('button', 'Delete my account');
-    await pressControl('button', 'Delete for good');
+    await pressControl('Delete my account');
+    await pressControl('Delete for good');
   }
 
   test('names what an organizer with coins loses', async () => {
@@ -95,7 +92,7 @@ test('Download my data shares the export as a JSON file', async () => {
     responses: {exportUserData: {activity}},
   });
 
-  await pressControl('button', /^Download my data/);
+  await pressControl(/^Download my data/);
 
   await waitFor(() => expect(device.shares).toHaveLength(1));
   expect(JSON.parse(device.shares[0].text).activity).toEqual(activity);
@@ -105,7 +102,7 @@ test('a guest can open the terms from Help', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   const {platform} = renderScreen('Help', {user: null});
 
-  await pressControl('link', 'Terms of Use');
+  await pressControl('Terms of Use', 'link');
 
   expect(openUrl).toHaveBeenCalledWith(`${platform.apiUrl}/terms`);
 });

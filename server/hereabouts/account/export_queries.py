@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Select, bindparam, case, select
+from sqlalchemy import Select, Uuid, bindparam, case, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from hereabouts.auth.models import TokenFamily
@@ -19,7 +19,7 @@ from hereabouts.participations.models import Participation, WaitlistEntry
 from hereabouts.reviews.models import Review
 from hereabouts.users.models import FORMER_MEMBER_NAME, Block, User
 
-USER_ID = bindparam("user_id")
+USER_ID = bindparam("user_id", type_=Uuid)
 OTHER_USER_NAME = case(
     (User.deletion_requested_at.is_(None), User.display_name), else_=FORMER_MEMBER_NAME
 ).label("display_name")

@@ -5,18 +5,16 @@ results still reconcile.
 """
 
 from pathlib import Path
-from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select, union, update
+from sqlalchemy import delete, func, or_, select, true, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.account.organizer_purge import anonymize_organizer_content
 from hereabouts.auth.models import TokenFamily
 from hereabouts.challenges.models import ChallengeDay, ChallengeProgress, CountedAction
 from hereabouts.core.time import get_current_time
-from hereabouts.events.models import EventView
-from hereabouts.events.service import lock_counters
+from hereabouts.events.models import EventCounters, EventView
 from hereabouts.favorites.models import Favorite, Skip
 from hereabouts.media.models import MediaFile
 from hereabouts.media.service import delete_uploads
@@ -41,31 +39,44 @@ DELETED_ROW_COLUMNS = (
     Skip.user_id,
     TokenFamily.user_id,
 )
-COUNTED_MODELS = (EventView, Favorite, Participation, WaitlistEntry)
+# The user column of each counted table, its counter, and the rows that the counter includes.
+COUNTED_ROWS = (
+    (EventView.user_id, EventCounters.view_count, true()),
+    (Favorite.user_id, EventCounters.favorite_count, true()),
+    (WaitlistEntry.user_id, EventCounters.waitlist_count, true()),
+    (
+        Participation.user_id,
+        EventCounters.join_count,
+        Participation.status == ParticipationStatus.JOINED,
+    ),
+)
 
-CountedRowT = TypeVar("CountedRowT", EventView, Favorite, Participation, WaitlistEntry)
 
-
-async def list_counted_event_ids(session: AsyncSession, user_id: UUID) -> list[UUID]:
-    """List the events whose counters can include the user."""
-    selects = [select(model.event_id).where(model.user_id == user_id) for model in COUNTED_MODELS]
-    return list(await session.scalars(union(*selects)))
-
-
-async def purge_event_activity(session: AsyncSession, event_id: UUID, user_id: UUID) -> None:
-    """Delete the user's rows for one event, and subtract them from its counters."""
-
-    async def delete_rows(model: type[CountedRowT]) -> list[CountedRowT]:
-        statement = delete(model).where(model.event_id == event_id, model.user_id == user_id)
-        return list(await session.scalars(statement.returning(model)))
-
-    counters = await lock_counters(session, event_id)
-    counters.view_count -= len(await delete_rows(EventView))
-    counters.favorite_count -= len(await delete_rows(Favorite))
-    counters.waitlist_count -= len(await delete_rows(WaitlistEntry))
-    counters.join_count -= sum(
-        row.status == ParticipationStatus.JOINED for row in await delete_rows(Participation)
+async def purge_event_activity(session: AsyncSession, user_id: UUID) -> None:
+    """Delete the user's rows that event counters include, and subtract them."""
+    event_ids = union(
+        *(select(column.class_.event_id).where(column == user_id) for column, *_ in COUNTED_ROWS)
     )
+    await session.execute(
+        select(EventCounters.event_id)
+        .where(EventCounters.event_id.in_(event_ids))
+        .order_by(EventCounters.event_id)
+        .with_for_update(key_share=True)
+    )
+    for user_column, counter, is_counted in COUNTED_ROWS:
+        model = user_column.class_
+        totals = (
+            select(model.event_id, func.count().label("row_count"))
+            .where(user_column == user_id, is_counted)
+            .group_by(model.event_id)
+            .subquery()
+        )
+        await session.execute(
+            update(EventCounters)
+            .where(EventCounters.event_id == totals.c.event_id)
+            .values({counter: counter - totals.c.row_count})
+        )
+        await session.execute(delete(model).where(user_column == user_id))
 
 
 async def purge_user(session: AsyncSession, media_directory: Path, user_id: UUID) -> None:

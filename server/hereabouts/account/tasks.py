@@ -63,9 +63,9 @@ async def purge_deleted_accounts(context: JobContext) -> None:
     async def purge_account(user_id: UUID) -> None:
         # Covers a request that was authenticated before the deletion and committed after it.
         await _release_user_activity(session, user_id)
-        for event_id in await purge.list_counted_event_ids(session, user_id):
-            await purge.purge_event_activity(session, event_id, user_id)
-            await session.commit()
+        await purge.purge_event_activity(session, user_id)
+        # Releases the counters, which must not be held while events are locked.
+        await session.commit()
         await purge.purge_user(session, context.settings.media_directory, user_id)
 
     is_due = User.deletion_requested_at <= get_current_time() - PURGE_DELAY

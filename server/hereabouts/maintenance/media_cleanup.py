@@ -3,7 +3,7 @@
 from datetime import timedelta
 from pathlib import Path
 
-from sqlalchemy import ColumnElement, any_, exists, select, update
+from sqlalchemy import ColumnElement, exists, func, select, union_all, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.time import get_current_time
@@ -16,18 +16,12 @@ from hereabouts.users.models import User
 # A draft that exists only on a phone refers to its images until it syncs.
 UNREFERENCED_LIFETIME = timedelta(days=30)
 
-# Only the owner can use an upload, so each subquery reads just the owner's rows.
-IS_REFERENCED = (
-    exists().where(User.id == MediaFile.owner_id, User.photo_key == MediaFile.key)
-    | exists().where(
-        Event.organizer_id == MediaFile.owner_id, MediaFile.key == any_(Event.image_keys)
-    )
-    | exists().where(
-        Event.organizer_id == MediaFile.owner_id,
-        Draw.event_id == Event.id,
-        Draw.prize_image_key == MediaFile.key,
-    )
-)
+REFERENCED_KEYS = union_all(
+    select(User.photo_key.label("key")),
+    select(func.unnest(Event.image_keys)),
+    select(Draw.prize_image_key),
+).subquery()
+IS_REFERENCED = exists().where(REFERENCED_KEYS.c.key == MediaFile.key)
 
 
 async def mark_unreferenced_uploads(session: AsyncSession) -> None:

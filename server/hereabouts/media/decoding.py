@@ -1,5 +1,6 @@
 """Turn uploaded bytes into an upright, opaque sRGB image."""
 
+import warnings
 from contextlib import suppress
 from io import BytesIO
 from typing import BinaryIO
@@ -12,23 +13,26 @@ from hereabouts.media.errors import (
     UnsupportedImageTypeError,
 )
 
+MAX_UPLOAD_PIXELS = 64_000_000
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP")
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 
+# Pillow raises above twice this value, and does so before it allocates a WebP's canvas.
+Image.MAX_IMAGE_PIXELS = MAX_UPLOAD_PIXELS // 2
+warnings.simplefilter("ignore", Image.DecompressionBombWarning)
 
-def decode_image(file: BinaryIO, max_pixels: int, min_edge_pixels: int) -> Image.Image:
+
+def decode_image(file: BinaryIO, min_edge_pixels: int) -> Image.Image:
     """Decode `file`. A JPEG is decoded at a reduced scale that keeps `min_edge_pixels`."""
     try:
         source = Image.open(file, formats=SUPPORTED_FORMATS)
-        if source.width * source.height > max_pixels:
-            raise ImageResolutionTooHighError(max_pixels)
         source.draft(None, (min_edge_pixels, min_edge_pixels))
         source.load()
         ImageOps.exif_transpose(source, in_place=True)
     except UnidentifiedImageError as error:
         raise UnsupportedImageTypeError from error
-    except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
-        raise ImageResolutionTooHighError(max_pixels) from error
+    except Image.DecompressionBombError as error:
+        raise ImageResolutionTooHighError(MAX_UPLOAD_PIXELS) from error
     except (OSError, SyntaxError, ValueError) as error:
         raise DamagedImageError from error
 

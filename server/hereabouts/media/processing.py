@@ -10,7 +10,6 @@ from hereabouts.media.schemas import ImageEdits
 from hereabouts.media.sizes import SIZE_LIMITS, MediaSize
 
 MAX_UPLOAD_BYTES = 20 * 1024 * 1024
-MAX_UPLOAD_PIXELS = 64_000_000
 
 # An image at the pixel limit decodes to 256 MB, so few are processed at a time.
 _executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
@@ -24,5 +23,5 @@ async def process_image(file: BinaryIO, edits: ImageEdits) -> dict[MediaSize, by
 def _convert_image(file: BinaryIO, edits: ImageEdits) -> dict[MediaSize, bytes]:
     crop_fraction = min(edits.crop.width, edits.crop.height) if edits.crop else 1
     min_edge_pixels = math.ceil(SIZE_LIMITS[MediaSize.FULL].max_edge_pixels / crop_fraction)
-    image = decode_image(file, MAX_UPLOAD_PIXELS, min_edge_pixels)
+    image = decode_image(file, min_edge_pixels)
     return encode_sizes(apply_edits(image, edits))

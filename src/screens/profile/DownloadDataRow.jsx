@@ -14,7 +14,7 @@ export function DownloadDataRow() {
     <ListRow
       icon="download-outline"
       title="Download my data"
-      subtitle="One file with your profile and all your activity"
+      subtitle="Your profile and activity in one file"
       aria-busy={isPending}
       disabled={isPending}
       trailing={isPending ? spinner : undefined}

@@ -12,6 +12,7 @@ import {ProfileFields} from './ProfileFields';
 import {
   buildFormValues,
   buildProfileChanges,
+  describeInvalidField,
   profileSchema,
 } from './profileForm';
 
@@ -42,8 +43,9 @@ export function EditProfileScreen({navigation}) {
 
   function handleSave() {
     // The invalid field can be scrolled out of view.
-    if (!profileSchema.isValidSync(form.values)) {
-      showToast('Check the marked fields.', {type: 'error'});
+    const errorMessage = describeInvalidField(form.values);
+    if (errorMessage) {
+      showToast(errorMessage, {type: 'error'});
     }
     form.submitForm();
   }

@@ -63,7 +63,7 @@ export function NotificationSettingsScreen({navigation}) {
           <ListRow
             icon="file-tray-outline"
             title="All notifications"
-            subtitle="Everything is listed here, whatever you turn off."
+            subtitle="Includes the kinds that you turn off."
             onPress={() => navigation.navigate('Notifications')}
           />
         </ListCard>

@@ -29,7 +29,7 @@ export function ProfileFields({user, onCityPress}) {
       <FormTextField
         name="displayName"
         label="Name"
-        hint="Shown on your reviews and to the organizers of events you join."
+        hint="Shown on your reviews and to organizers."
         maxCodePoints={MAX_NAME_LENGTH}
         autoCapitalize="words"
         autoComplete="name"

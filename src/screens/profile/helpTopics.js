@@ -32,6 +32,6 @@ export const HELP_TOPICS = [
   {
     question: 'How do I report something?',
     answer:
-      'Open the menu on an event, review, draw or organizer and choose Report. A moderator looks at every report. You can also block an account to hide its events and reviews.',
+      'Open the menu on an event, review or organizer and choose Report; a draw has a flag button. A moderator looks at every report. You can also block an account to hide its events and reviews.',
   },
 ];

@@ -23,6 +23,7 @@ export function normalizeSocialLink({profileUrl}, text = '') {
 
 function buildLinkSchema(linkKind) {
   return string()
+    .label(linkKind.name)
     .transform(text => normalizeSocialLink(linkKind, text))
     .max(MAX_LINK_LENGTH, `Use at most ${MAX_LINK_LENGTH} characters.`)
     .matches(HTTPS_URL_PATTERN, {
@@ -32,10 +33,10 @@ function buildLinkSchema(linkKind) {
 }
 
 export const profileSchema = object({
-  displayName: buildTextSchema({max: MAX_NAME_LENGTH}).required(
-    'Enter your name.',
-  ),
-  bio: buildTextSchema({max: MAX_BIO_LENGTH}),
+  displayName: buildTextSchema({max: MAX_NAME_LENGTH})
+    .label('Name')
+    .required('Enter your name.'),
+  bio: buildTextSchema({max: MAX_BIO_LENGTH}).label('Bio'),
   links: object(
     Object.fromEntries(
       SOCIAL_LINK_KINDS.map(linkKind => [
@@ -45,6 +46,16 @@ export const profileSchema = object({
     ),
   ),
 });
+
+/** Name an invalid field and its error, or return null when all are valid. */
+export function describeInvalidField(values) {
+  try {
+    profileSchema.validateSync(values);
+    return null;
+  } catch ({params, message}) {
+    return `${params.label}: ${message}`;
+  }
+}
 
 export function buildFormValues(user) {
   const getUrl = kind =>
