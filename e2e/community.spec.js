@@ -27,7 +27,7 @@ test('Write review is unavailable to someone who joined none of the organizer’
   await app.navigate('OrganizerProfile', {organizerId: organizer.id});
   await ownReviews;
 
-  await expect(page.getByText(/Only people who joined/)).toBeVisible();
+  await expect(page.getByText(/Only people who went/)).toBeVisible();
   await expect(getButton(page, 'Write review')).toHaveCount(0);
 });
 

@@ -1,3 +1,4 @@
+import {getInstallationId} from '../../src/services/installationId';
 import {subscribeToPushes} from '../../src/services/pushDelivery';
 import {showPushBanner} from './pushBanner';
 import {createScriptedPush} from './scriptedPush';
@@ -8,6 +9,7 @@ export function createPreviewPush() {
 
   return {
     ...scriptedPush,
+    register: getInstallationId,
     onMessage: subscribeToPushes,
     display: async notification =>
       showPushBanner(notification, () => scriptedPush.emitPress(notification)),

@@ -4,11 +4,10 @@ import notifee, {
   EventType,
   TriggerType,
 } from '@notifee/react-native';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {Platform} from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
-import {v4 as uuidv4} from 'uuid';
 
+import {getInstallationId} from '../services/installationId';
 import {subscribeToPushes} from '../services/pushDelivery';
 import {
   ANDROID_CHANNELS,
@@ -16,7 +15,6 @@ import {
   toNotifeeNotification,
 } from './notifeeNotification';
 
-const INSTALLATION_ID_KEY = 'installationId';
 const BACKGROUND_FETCH_CONFIG = {
   minimumFetchInterval: 15,
   requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
@@ -55,16 +53,6 @@ async function emitLaunchPress() {
     pendingPress = null;
     pressListener(notification);
   }
-}
-
-async function getInstallationId() {
-  const storedId = await AsyncStorage.getItem(INSTALLATION_ID_KEY);
-  if (storedId) {
-    return storedId;
-  }
-  const installationId = uuidv4();
-  await AsyncStorage.setItem(INSTALLATION_ID_KEY, installationId);
-  return installationId;
 }
 
 function toPermission({authorizationStatus}) {

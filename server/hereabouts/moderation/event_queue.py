@@ -1,11 +1,11 @@
 from dataclasses import asdict
 from uuid import UUID
 
-from sqlalchemy import func, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.categories import CategoryId
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.pagination import Page, PagedQuery, PageRequest
 from hereabouts.core.time import convert_to_zone
 from hereabouts.events.errors import EventNotFoundError
 from hereabouts.events.models import Event, EventStatus
@@ -37,7 +37,8 @@ SELECT_ORGANIZER_HISTORY = select(
         ModerationDecision.action == ModerationAction.REJECT_EVENT,
     )
     .scalar_subquery(),
-)
+).where(User.id == any_(bindparam("organizer_ids", type_=ARRAY(Uuid))))
+QUEUE_QUERY = PagedQuery(select(Event).join(User).where(IS_QUEUED), (Event.start_at, Event.id))
 
 
 def build_values(values: ReviewedValues) -> QueuedEventValues:
@@ -67,7 +68,7 @@ def build_queued_event(event: Event, organizer: QueuedEventOrganizer) -> QueuedE
 async def load_organizers(
     session: AsyncSession, organizer_ids: set[UUID]
 ) -> dict[UUID, QueuedEventOrganizer]:
-    rows = await session.execute(SELECT_ORGANIZER_HISTORY.where(User.id.in_(organizer_ids)))
+    rows = await session.execute(SELECT_ORGANIZER_HISTORY, {"organizer_ids": list(organizer_ids)})
     return {
         organizer.id: QueuedEventOrganizer(
             **dict(build_user_summary(organizer)),
@@ -79,21 +80,11 @@ async def load_organizers(
 
 
 async def list_queued_events(session: AsyncSession, page: PageRequest) -> Page[QueuedEvent]:
-    result = await fetch_page(
-        session,
-        select(Event).join(User).where(IS_QUEUED),
-        page,
-        sort_key=(Event.start_at, Event.id),
-    )
+    result = await QUEUE_QUERY.fetch_page(session, page)
     events = [event for (event,) in result.rows]
     organizers = await load_organizers(session, {event.organizer_id for event in events})
     items = [build_queued_event(event, organizers[event.organizer_id]) for event in events]
     return Page(items=items, next_cursor=result.next_cursor)
-
-
-async def count_queued_events(session: AsyncSession) -> int:
-    result = await session.execute(select(func.count(Event.id)).join(User).where(IS_QUEUED))
-    return result.scalar_one()
 
 
 async def lock_event_version(session: AsyncSession, event_id: UUID, version: int) -> Event:

@@ -2,7 +2,7 @@ from sqlalchemy import and_, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.pagination import Page, PagedQuery, PageRequest
 from hereabouts.media.user_summary import build_user_summary
 from hereabouts.moderation.models import ModerationAction, ModerationDecision
 from hereabouts.moderation.schemas import DecisionResponse
@@ -39,18 +39,16 @@ SELECT_DECISIONS = (
     .join(Author, Author.id == ModerationDecision.target_user_id)
     .join(Moderator, Moderator.id == ModerationDecision.moderator_id)
 )
+SORT_KEY = (ModerationDecision.created_at, ModerationDecision.id)
+HISTORY_QUERY = PagedQuery(SELECT_DECISIONS, SORT_KEY, descending=True)
+REVERSIBLE_QUERY = PagedQuery(SELECT_DECISIONS.where(IS_REVERSIBLE), SORT_KEY, descending=True)
 
 
 async def list_decisions(
     session: AsyncSession, page: PageRequest, reversible_only: bool
 ) -> Page[DecisionResponse]:
-    result = await fetch_page(
-        session,
-        SELECT_DECISIONS.where(IS_REVERSIBLE) if reversible_only else SELECT_DECISIONS,
-        page,
-        sort_key=(ModerationDecision.created_at, ModerationDecision.id),
-        descending=True,
-    )
+    query = REVERSIBLE_QUERY if reversible_only else HISTORY_QUERY
+    result = await query.fetch_page(session, page)
     targets = await load_targets(session, (get_target_key(row[0]) for row in result.rows))
 
     items = []

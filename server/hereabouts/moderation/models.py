@@ -40,6 +40,7 @@ class Report(Base):
     __table_args__ = (
         UniqueConstraint("reporter_id", "target_type", "target_id"),
         Index(None, "target_type", "target_id", postgresql_where=text("resolved_at IS NULL")),
+        Index("ix_reports_open", "created_at", "id", postgresql_where=text("resolved_at IS NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -59,7 +60,7 @@ class ModerationDecision(Base):
 
     id: Mapped[UuidPrimaryKey]
     moderator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    action: Mapped[ModerationAction]
+    action: Mapped[ModerationAction] = mapped_column(index=True)
     target_type: Mapped[TargetType]
     target_id: Mapped[UUID]
     target_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

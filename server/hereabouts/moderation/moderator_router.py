@@ -9,6 +9,7 @@ from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.core.path import PathId
 from hereabouts.events.errors import EventNotFoundError
 from hereabouts.moderation import decisions, errors, event_queue, history, reports, schemas
+from hereabouts.moderation.summary import get_summary
 from hereabouts.publishing.errors import VersionConflictError
 from hereabouts.publishing.state_machine import TRANSITION_ERRORS
 from hereabouts.reviews.errors import ReviewNotFoundError
@@ -32,10 +33,7 @@ router = APIRouter(
 async def get_moderation_summary(
     session: DatabaseSession, moderator: ModeratorUser
 ) -> schemas.ModerationSummary:
-    return schemas.ModerationSummary(
-        event_count=await event_queue.count_queued_events(session),
-        report_count=await reports.count_reported_targets(session, moderator),
-    )
+    return await get_summary(session, moderator)
 
 
 @router.get("/events")

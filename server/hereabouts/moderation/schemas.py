@@ -9,6 +9,7 @@ from hereabouts.media.user_summary import UserSummary
 from hereabouts.moderation.models import ModerationAction, ReportReason, TargetType
 
 MAX_REASON_LENGTH = 500
+MAX_SUMMARY_COUNT = 100
 
 OptionalReason = Annotated[Text, Field(max_length=MAX_REASON_LENGTH)]
 RequiredReason = Annotated[Text, Field(min_length=1, max_length=MAX_REASON_LENGTH)]
@@ -26,7 +27,7 @@ class ReportInput(Schema):
 
 
 class ApprovalInput(Schema):
-    version: int
+    version: Annotated[int, Field(ge=1, lt=2**31)]
 
 
 class RejectionInput(ApprovalInput):
@@ -43,8 +44,10 @@ class ReversalInput(Schema):
 
 
 class ModerationSummary(Schema):
-    event_count: int
-    report_count: int
+    """Counting stops at the maximum, which the app shows as "99+"."""
+
+    event_count: int = Field(le=MAX_SUMMARY_COUNT)
+    report_count: int = Field(le=MAX_SUMMARY_COUNT)
 
 
 class QueuedEventValues(Schema):

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.draws.models import Draw, DrawStatus
@@ -20,6 +20,14 @@ from hereabouts.reviews.models import Review
 from hereabouts.users.models import User
 
 TargetKey = tuple[TargetType, UUID]
+
+ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
+SELECT_REVIEWS = select(Review, PUBLIC_TITLE).join(Event).where(Review.id == ANY_ID)
+SELECT_EVENTS = select(Event, PUBLIC_TITLE).where(Event.id == ANY_ID)
+SELECT_DRAWS = (
+    select(Draw, Event.organizer_id, Event.published_at).join(Event).where(Draw.id == ANY_ID)
+)
+SELECT_USERS = select(User).where(User.id == ANY_ID, User.deletion_requested_at.is_(None))
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -36,7 +44,7 @@ def build_thumbnail_url(key: str | None) -> str | None:
 
 
 async def load_review_targets(session: AsyncSession, ids: list[UUID]) -> dict[UUID, Target]:
-    rows = await session.execute(select(Review, PUBLIC_TITLE).join(Event).where(Review.id.in_(ids)))
+    rows = await session.execute(SELECT_REVIEWS, {"ids": ids})
     return {
         review.id: Target(
             author_id=review.author_id,
@@ -51,7 +59,7 @@ async def load_review_targets(session: AsyncSession, ids: list[UUID]) -> dict[UU
 
 
 async def load_event_targets(session: AsyncSession, ids: list[UUID]) -> dict[UUID, Target]:
-    rows = await session.execute(select(Event, PUBLIC_TITLE).where(Event.id.in_(ids)))
+    rows = await session.execute(SELECT_EVENTS, {"ids": ids})
     return {
         event.id: Target(
             author_id=event.organizer_id,
@@ -69,27 +77,25 @@ async def load_event_targets(session: AsyncSession, ids: list[UUID]) -> dict[UUI
 
 
 async def load_draw_targets(session: AsyncSession, ids: list[UUID]) -> dict[UUID, Target]:
-    rows = await session.execute(select(Draw, Event).join(Event).where(Draw.id.in_(ids)))
+    rows = await session.execute(SELECT_DRAWS, {"ids": ids})
     return {
         draw.id: Target(
-            author_id=event.organizer_id,
+            author_id=organizer_id,
             content=TargetContent(
                 title=draw.prize,
                 text=draw.redemption_instructions,
                 image_url=build_thumbnail_url(draw.prize_image_key),
-                event_id=event.id,
+                event_id=draw.event_id,
             ),
-            is_public=event.published_at is not None,
+            is_public=published_at is not None,
             removal_action=ModerationAction.CANCEL_DRAW if draw.status == DrawStatus.OPEN else None,
         )
-        for draw, event in rows
+        for draw, organizer_id, published_at in rows
     }
 
 
 async def load_profile_targets(session: AsyncSession, ids: list[UUID]) -> dict[UUID, Target]:
-    users = await session.scalars(
-        select(User).where(User.id.in_(ids), User.deletion_requested_at.is_(None))
-    )
+    users = await session.scalars(SELECT_USERS, {"ids": ids})
     return {
         user.id: Target(
             author_id=user.id,

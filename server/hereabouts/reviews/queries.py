@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from hereabouts.core.pagination import MAX_PAGE_SIZE, Page, PageRequest, fetch_page
+from hereabouts.core.pagination import MAX_PAGE_SIZE, Page, PagedQuery, PageRequest
 from hereabouts.core.time import convert_to_zone, get_current_time
 from hereabouts.events.models import Event
 from hereabouts.events.public_values import PUBLIC_START_AT, PUBLIC_TIME_ZONE, PUBLIC_TITLE
@@ -20,8 +20,17 @@ SELECT_REVIEWS = (
     .join_from(Review, User, User.id == Review.author_id)
     .join(Event, Event.id == Review.event_id)
 )
-SELECT_PUBLIC_REVIEWS = SELECT_REVIEWS.join(Organizer, Organizer.id == Review.organizer_id).where(
-    ~Review.hidden, Organizer.deletion_requested_at.is_(None)
+PUBLIC_REVIEWS_QUERY = PagedQuery(
+    SELECT_REVIEWS.join(Organizer, Organizer.id == Review.organizer_id).where(
+        Review.organizer_id == bindparam("organizer_id"),
+        ~Review.hidden,
+        Organizer.deletion_requested_at.is_(None),
+        ~exists().where(
+            Block.blocker_id == bindparam("viewer_id"), Block.blocked_id == Review.author_id
+        ),
+    ),
+    (Review.created_at, Review.id),
+    descending=True,
 )
 
 
@@ -48,13 +57,8 @@ async def get_review(session: AsyncSession, review_id: UUID) -> ReviewResponse:
 async def list_reviews(
     session: AsyncSession, organizer_id: UUID, viewer: User | None, page: PageRequest
 ) -> Page[ReviewResponse]:
-    statement = SELECT_PUBLIC_REVIEWS.where(Review.organizer_id == organizer_id)
-    if viewer is not None:
-        statement = statement.where(
-            ~exists().where(Block.blocker_id == viewer.id, Block.blocked_id == Review.author_id)
-        )
-    result = await fetch_page(
-        session, statement, page, sort_key=(Review.created_at, Review.id), descending=True
+    result = await PUBLIC_REVIEWS_QUERY.fetch_page(
+        session, page, organizer_id=organizer_id, viewer_id=viewer.id if viewer else None
     )
     items = [build_review_response(*row) for row in result.rows]
     return Page(items=items, next_cursor=result.next_cursor)

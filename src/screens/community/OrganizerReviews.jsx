@@ -9,8 +9,7 @@ import {SectionFallback} from './SectionFallback';
 import {WriteReviewButton} from './WriteReviewButton';
 
 const PREVIEW_COUNT = 3;
-const ELIGIBILITY_MESSAGE =
-  'Only people who joined an event can review it, once it has ended.';
+const ELIGIBILITY_MESSAGE = 'Only people who went to an event can review it.';
 
 /** The reviews section. "Write review" preselects `eventId` when it can. */
 export function OrganizerReviews({organizer, eventId}) {

@@ -1,13 +1,18 @@
 import {useState} from 'react';
 import {Header, Screen, SegmentedControl} from '../../components/ui';
 import {useModerationSummary} from '../../hooks/useModeration';
-import {formatCount, joinDetails} from '../../utils/format';
+import {joinDetails} from '../../utils/format';
 import {DecisionHistory} from './DecisionHistory';
 import {EventQueue} from './EventQueue';
 import {ReportQueue} from './ReportQueue';
 
+const MAX_SHOWN_COUNT = 99;
+
 function formatSegmentLabel(name, count) {
-  return joinDetails(name, count > 0 && formatCount(count));
+  return joinDetails(
+    name,
+    count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count,
+  );
 }
 
 export function ModerationScreen({navigation}) {

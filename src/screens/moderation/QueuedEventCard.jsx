@@ -43,7 +43,7 @@ export function QueuedEventCard({event}) {
           <View style={styles.texts}>
             {isEdit && (
               <Badge
-                label={`Edited ${waitingTime} ago`}
+                label={joinDetails('Edited', `waiting ${waitingTime}`)}
                 tone="accent"
                 style={styles.editBadge}
               />
