@@ -131,7 +131,7 @@ test('does not re-render markers when a pan loads more pins', async () => {
   Marker.mockClear();
 
   panMap(0.002);
-  panMap(0.03);
+  panMap(0.06);
 
   await findButton(nextEvent.title);
   const renderedLabels = Marker.mock.calls.map(
