@@ -3,8 +3,9 @@ import {CATEGORIES} from '../../data/categories';
 import {useFilters} from '../../hooks/useFilters';
 import {spacing} from '../../theme';
 import {DATE_OPTIONS, DEFAULT_FILTERS} from '../../utils/filters';
-import {Button, Chip, Row, Sheet, Text} from '../ui';
+import {Button, Chip, Sheet, Text} from '../ui';
 import {CategoryChip} from './CategoryChip';
+import {ChipGroup} from './ChipGroup';
 import {RadiusSlider} from './RadiusSlider';
 
 /** Each change applies at once, so that dismissing the sheet loses nothing. */
@@ -38,7 +39,7 @@ export function FilterSheet({isVisible, hasRadius, onClose}) {
         <Text role="heading" variant="heading">
           When
         </Text>
-        <Row isWrapping gap={0} style={styles.chips}>
+        <ChipGroup>
           {DATE_OPTIONS.map(({value, label}) => (
             <Chip
               key={value}
@@ -48,13 +49,13 @@ export function FilterSheet({isVisible, hasRadius, onClose}) {
               onPress={() => updateFilters({date: value})}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </View>
       <View style={styles.section}>
         <Text role="heading" variant="heading">
           Categories
         </Text>
-        <Row isWrapping gap={0} style={styles.chips}>
+        <ChipGroup>
           {CATEGORIES.map(category => (
             <CategoryChip
               key={category.id}
@@ -63,7 +64,7 @@ export function FilterSheet({isVisible, hasRadius, onClose}) {
               onChange={categoryIds => updateFilters({categoryIds})}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </View>
     </Sheet>
   );
@@ -72,5 +73,4 @@ export function FilterSheet({isVisible, hasRadius, onClose}) {
 const styles = StyleSheet.create({
   reset: {marginRight: -spacing.md},
   section: {gap: spacing.xs},
-  chips: {columnGap: spacing.sm},
 });

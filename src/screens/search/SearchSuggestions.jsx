@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
+import {ChipGroup} from '../../components/events/ChipGroup';
 import {
   Button,
   Chip,
@@ -63,7 +64,7 @@ export function SearchSuggestions({onSearch}) {
         </>
       )}
       <SectionTitle title="Browse by category" />
-      <Row isWrapping gap={0} style={styles.categories}>
+      <ChipGroup>
         {CATEGORIES.map(({id, name, image}) => (
           <Chip
             key={id}
@@ -72,7 +73,7 @@ export function SearchSuggestions({onSearch}) {
             onPress={() => browseCategory(id)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </ScreenScrollView>
   );
 }
@@ -80,5 +81,4 @@ export function SearchSuggestions({onSearch}) {
 const styles = StyleSheet.create({
   searches: {paddingRight: spacing.sm},
   search: {flex: 1},
-  categories: {columnGap: spacing.sm},
 });
