@@ -1,8 +1,9 @@
-from dataclasses import asdict
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import load_only
 
 from hereabouts.core.categories import CategoryId
 from hereabouts.core.pagination import Page, PagedQuery, PageRequest
@@ -18,50 +19,56 @@ from hereabouts.events.public_values import (
 from hereabouts.events.service import lock_event
 from hereabouts.follows.service import IS_ACTIVE
 from hereabouts.media.posters import get_default_poster_key
-from hereabouts.media.urls import build_media_urls
+from hereabouts.media.sizes import MediaSize
+from hereabouts.media.urls import build_media_url
 from hereabouts.media.user_summary import build_user_summary
 from hereabouts.moderation.models import ModerationAction, ModerationDecision, TargetType
-from hereabouts.moderation.schemas import QueuedEvent, QueuedEventOrganizer, QueuedEventValues
+from hereabouts.moderation.schemas import QueuedEvent, QueuedEventOrganizer
 from hereabouts.publishing import decisions
 from hereabouts.publishing.errors import VersionConflictError
 from hereabouts.users.models import User
 
 # A generic plan uses the partial index only when the status is a literal in the SQL.
 IS_QUEUED = (Event.status == literal(EventStatus.SUBMITTED.value, literal_execute=True)) & IS_ACTIVE
-SELECT_ORGANIZER_HISTORY = select(
-    User,
-    select(func.count(Event.published_at)).where(Event.organizer_id == User.id).scalar_subquery(),
-    select(func.count())
-    .where(
-        ModerationDecision.target_user_id == User.id,
-        ModerationDecision.action == ModerationAction.REJECT_EVENT,
+SELECT_ORGANIZER_HISTORY = (
+    select(
+        User,
+        select(func.count(Event.published_at))
+        .where(Event.organizer_id == User.id)
+        .scalar_subquery(),
+        select(func.count())
+        .where(
+            ModerationDecision.target_user_id == User.id,
+            ModerationDecision.action == ModerationAction.REJECT_EVENT,
+        )
+        .scalar_subquery(),
     )
-    .scalar_subquery(),
-).where(User.id == any_(bindparam("organizer_ids", type_=ARRAY(Uuid))))
+    .options(load_only(User.display_name, User.photo_key, User.deletion_requested_at))
+    .where(User.id == any_(bindparam("organizer_ids", type_=ARRAY(Uuid))))
+)
 QUEUE_QUERY = PagedQuery(select(Event).join(User).where(IS_QUEUED), (Event.start_at, Event.id))
 
 
-def build_values(values: ReviewedValues) -> QueuedEventValues:
-    venue_times = {
+def build_value_fields(values: ReviewedValues) -> dict[str, Any]:
+    return vars(values) | {
         "start_at": convert_to_zone(values.start_at, values.time_zone),
         "end_at": convert_to_zone(values.end_at, values.time_zone),
     }
-    return QueuedEventValues.model_validate(asdict(values) | venue_times)
 
 
 def build_queued_event(event: Event, organizer: QueuedEventOrganizer) -> QueuedEvent:
     default_poster_key = get_default_poster_key(event.category_id or CategoryId.COMMUNITY)
-    cover = build_media_urls(next(iter(event.image_keys), default_poster_key))
+    cover_key = next(iter(event.image_keys), default_poster_key)
     is_edit = has_unapproved_changes(event)
     return QueuedEvent(
-        **dict(build_values(get_latest_values(event))),
+        **build_value_fields(get_latest_values(event)),
         id=event.id,
         version=event.version,
-        cover_url=cover.card_url,
-        thumbnail_url=cover.thumbnail_url,
+        cover_url=build_media_url(cover_key, MediaSize.CARD),
+        thumbnail_url=build_media_url(cover_key, MediaSize.THUMBNAIL),
         submitted_at=event.submitted_at,
         organizer=organizer,
-        approved_values=build_values(get_public_values(event)) if is_edit else None,
+        approved_values=build_value_fields(get_public_values(event)) if is_edit else None,
     )
 
 

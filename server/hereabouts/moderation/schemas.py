@@ -7,6 +7,7 @@ from pydantic import Field
 from hereabouts.core.schemas import Schema, Text
 from hereabouts.media.user_summary import UserSummary
 from hereabouts.moderation.models import ModerationAction, ReportReason, TargetType
+from hereabouts.publishing.schemas import EventVersion
 
 MAX_REASON_LENGTH = 500
 MAX_SUMMARY_COUNT = 100
@@ -27,7 +28,7 @@ class ReportInput(Schema):
 
 
 class ApprovalInput(Schema):
-    version: Annotated[int, Field(ge=1, lt=2**31)]
+    version: EventVersion
 
 
 class RejectionInput(ApprovalInput):
