@@ -1,5 +1,5 @@
 import {Portal} from '@gorhom/portal';
-import {useEffect, useState} from 'react';
+import {useEffect, useId, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {SHEET_ANIMATION_MS, SheetPanel} from './SheetPanel';
@@ -14,6 +14,8 @@ import {SHEET_ANIMATION_MS, SheetPanel} from './SheetPanel';
  */
 export function Sheet({isVisible, onClose, ...content}) {
   const [isMounted, setIsMounted] = useState(false);
+  // The portal host lists its nodes without keys, which would mix up two sheets.
+  const key = useId();
   useAndroidBack(isVisible, onClose);
 
   useEffect(() => {
@@ -29,7 +31,12 @@ export function Sheet({isVisible, onClose, ...content}) {
   return (
     isMounted && (
       <Portal>
-        <SheetPanel isVisible={isVisible} onClose={onClose} content={content} />
+        <SheetPanel
+          key={key}
+          isVisible={isVisible}
+          onClose={onClose}
+          content={content}
+        />
       </Portal>
     )
   );
