@@ -1,10 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text, Touchable} from '../components/ui';
+import {usePlatform} from '../context/PlatformContext';
 import {useTheme} from '../context/ThemeContext';
 import {useBarOffset} from '../hooks/useBottomInset';
 import {radii, shadows, sizes, spacing} from '../theme';
 
 export function TabBar({state, descriptors, navigation}) {
+  const {Gradient} = usePlatform();
   const {colors} = useTheme();
   const barOffset = useBarOffset();
 
@@ -18,47 +20,61 @@ export function TabBar({state, descriptors, navigation}) {
   }
 
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        {bottom: barOffset, backgroundColor: colors.surface},
-      ]}>
-      {state.routes.map((route, index) => {
-        const {title = route.name, icon} = descriptors[route.key].options;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'onPrimary' : 'textSecondary';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={title}
-            aria-selected={isSelected}
-            onPress={() => handlePress(route)}
-            style={[
-              styles.tab,
-              isSelected && {backgroundColor: colors.primary},
-            ]}>
-            <Icon
-              name={isSelected ? icon : `${icon}-outline`}
-              size={22}
-              color={color}
-            />
-            <Text
-              variant="tab"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}>
-              {title}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <Gradient
+        colors={[colors.backgroundClear, colors.background]}
+        locations={[0, 0.6]}
+        style={[styles.fade, {height: barOffset + sizes.tabBar}]}
+      />
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          {bottom: barOffset, backgroundColor: colors.surface},
+        ]}>
+        {state.routes.map((route, index) => {
+          const {title = route.name, icon} = descriptors[route.key].options;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'onPrimary' : 'textSecondary';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={title}
+              aria-selected={isSelected}
+              onPress={() => handlePress(route)}
+              style={[
+                styles.tab,
+                isSelected && {backgroundColor: colors.primary},
+              ]}>
+              <Icon
+                name={isSelected ? icon : `${icon}-outline`}
+                size={22}
+                color={color}
+              />
+              <Text
+                variant="tab"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}>
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'none',
+  },
   bar: {
     position: 'absolute',
     left: spacing.lg,
