@@ -1,26 +1,28 @@
-from collections import defaultdict
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Float, Row, Uuid, any_, bindparam, case, cast, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Float, Row, bindparam, case, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.pagination import Page, PagedQuery, PageRequest
 from hereabouts.draws.errors import DrawNotFoundError
 from hereabouts.draws.models import Draw, DrawEntry, DrawStatus
-from hereabouts.draws.responses import RESPONSE_COLUMNS, build_draw_response
+from hereabouts.draws.responses import (
+    IS_VIEWER_ENTRY,
+    IS_VIEWER_WINNER,
+    RESPONSE_COLUMNS,
+    build_draw_response,
+)
 from hereabouts.draws.schemas import DrawManagement, DrawResponse
 from hereabouts.draws.terms import has_editable_terms
 from hereabouts.events.models import Event
 from hereabouts.events.service import is_visible_to
 from hereabouts.users.models import FORMER_MEMBER_NAME, User
 
-HAS_VIEWER_ENTERED = Draw.id.in_(
-    select(DrawEntry.draw_id).where(DrawEntry.user_id == bindparam("viewer_id"))
-)
+HAS_VIEWER_ENTERED = Draw.id.in_(select(DrawEntry.draw_id).where(IS_VIEWER_ENTRY))
 SELECT_DRAW = (
-    select(*RESPONSE_COLUMNS, Event)
+    select(*RESPONSE_COLUMNS, Draw, Event)
+    .select_from(Draw)
     .join(Event, Event.id == Draw.event_id)
     .join(User, User.id == Event.organizer_id)
     # Entrants keep access to their result after the organizer's account is deleted.
@@ -28,20 +30,15 @@ SELECT_DRAW = (
         Draw.id == bindparam("draw_id"), User.deletion_requested_at.is_(None) | HAS_VIEWER_ENTERED
     )
 )
-SELECT_VIEWER_AND_VOIDED_ENTRIES = (
-    select(DrawEntry)
-    .where(
-        DrawEntry.draw_id == any_(bindparam("draw_ids", type_=ARRAY(Uuid))),
-        (DrawEntry.user_id == bindparam("viewer_id")) | DrawEntry.voided_at.is_not(None),
-    )
-    .order_by(DrawEntry.first_number)
-)
 
 IS_OPEN = Draw.status == DrawStatus.OPEN
 CLOSE_TIMESTAMP = cast(func.extract("epoch", Draw.closes_at), Float)
-IS_UNCOLLECTED_WIN = (Draw.winner_user_id == bindparam("viewer_id")) & Draw.redeemed_at.is_(None)
+IS_UNCOLLECTED_WIN = IS_VIEWER_WINNER & Draw.redeemed_at.is_(None)
 ENTERED_DRAWS_QUERY = PagedQuery(
-    select(*RESPONSE_COLUMNS).join(Event, Event.id == Draw.event_id).where(HAS_VIEWER_ENTERED),
+    select(*RESPONSE_COLUMNS)
+    .select_from(Draw)
+    .join(Event, Event.id == Draw.event_id)
+    .where(HAS_VIEWER_ENTERED),
     sort_key=(
         case((IS_UNCOLLECTED_WIN, 0), (IS_OPEN, 1), else_=2),
         case((IS_OPEN, CLOSE_TIMESTAMP), else_=-CLOSE_TIMESTAMP),
@@ -62,9 +59,8 @@ async def get_visible_draw(
 
 async def load_draw(session: AsyncSession, draw_id: UUID, viewer: User | None) -> DrawResponse:
     row = await get_visible_draw(session, draw_id, viewer)
-    entries_by_draw_id = await _load_entries(session, [draw_id], viewer)
-    response = build_draw_response(row, viewer, entries_by_draw_id[draw_id])
-    if viewer and viewer.id == row.organizer_id:
+    response = build_draw_response(row)
+    if row.is_organizer:
         response.management = await _load_management(session, row.Draw)
     return response
 
@@ -74,21 +70,8 @@ async def list_entered_draws(
 ) -> Page[DrawResponse]:
     """List uncollected wins, then open draws closing soonest, then the rest, newest first."""
     row_page = await ENTERED_DRAWS_QUERY.fetch_page(session, page, viewer_id=user.id)
-    entries_by_draw_id = await _load_entries(session, [row.Draw.id for row in row_page.rows], user)
-    items = [
-        build_draw_response(row, user, entries_by_draw_id[row.Draw.id]) for row in row_page.rows
-    ]
+    items = [build_draw_response(row) for row in row_page.rows]
     return Page(items=items, next_cursor=row_page.next_cursor)
-
-
-async def _load_entries(
-    session: AsyncSession, draw_ids: list[UUID], viewer: User | None
-) -> defaultdict[UUID, list[DrawEntry]]:
-    parameters = {"draw_ids": draw_ids, "viewer_id": viewer.id if viewer else None}
-    entries_by_draw_id = defaultdict(list)
-    for entry in await session.scalars(SELECT_VIEWER_AND_VOIDED_ENTRIES, parameters):
-        entries_by_draw_id[entry.draw_id].append(entry)
-    return entries_by_draw_id
 
 
 async def _load_management(session: AsyncSession, draw: Draw) -> DrawManagement:

@@ -196,4 +196,4 @@ async def test_my_entries_statement_count_is_independent_of_page_size(
             await client.get("/me/entries", params={"limit": limit}, headers=authorize(user))
         statement_counts.append(len(statements))
 
-    assert statement_counts == [3, 3]
+    assert statement_counts == [2, 2]
