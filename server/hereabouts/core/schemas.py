@@ -5,13 +5,14 @@ from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints, WithJsonSchema
 from pydantic.alias_generators import to_camel
 
 MIN_YEAR = 2000
 MAX_YEAR = 2200
 # PostgreSQL cannot store NUL. Pydantic refuses lone surrogates in any constrained string.
 NO_NUL_PATTERN = r"^[^\x00]*$"
+DATE_TIME_PATTERN = r"^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?$"
 
 
 class Schema(BaseModel):
@@ -44,6 +45,11 @@ def validate_year(value: datetime) -> datetime:
 # Length limits, as in Annotated[Text, Field(max_length=80)], count code points after trimming.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PATTERN)]
 TimeZoneName = Annotated[Text, AfterValidator(validate_time_zone)]
-BoundedDateTime = Annotated[datetime, AfterValidator(validate_year)]
+# JSON Schema's date-time format requires an offset, which a wall-clock time does not have.
+BoundedDateTime = Annotated[
+    datetime,
+    AfterValidator(validate_year),
+    WithJsonSchema({"type": "string", "pattern": DATE_TIME_PATTERN}),
+]
 Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
 Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]
