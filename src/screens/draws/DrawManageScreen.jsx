@@ -9,11 +9,13 @@ import {WinnerCard} from './WinnerCard';
 export function DrawManageScreen({navigation, route}) {
   const query = useLiveDraw(route.params.drawId);
   useEntrantCountRefresh(query);
+  // A copy cached before sign-in lacks the organizer's fields.
+  const data = query.data?.management ? query.data : undefined;
 
   return (
     <Screen>
       <Header title="Prize draw" onBack={navigation.goBack} />
-      <QueryScrollView query={query} skeleton={<DrawSkeleton />}>
+      <QueryScrollView query={{...query, data}} skeleton={<DrawSkeleton />}>
         {draw => (
           <>
             <PrizeCard draw={draw} />

@@ -8,7 +8,7 @@ export function DrawSetupScreen({navigation, route}) {
   const eventQuery = useManagedEvent(route.params.eventId);
   const event = eventQuery.data;
   const drawQuery = useDraw(event?.draw?.id);
-  const isReady = event && (!event.draw || drawQuery.data);
+  const isReady = event && (!event.draw || drawQuery.data?.management);
 
   return (
     <Screen>
@@ -20,7 +20,7 @@ export function DrawSetupScreen({navigation, route}) {
         <DrawTermsForm event={event} draw={drawQuery.data} />
       ) : (
         <QueryScrollView
-          query={event ? drawQuery : eventQuery}
+          query={{...(event ? drawQuery : eventQuery), data: undefined}}
           skeleton={<DrawSkeleton />}
         />
       )}

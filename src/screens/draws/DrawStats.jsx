@@ -26,7 +26,9 @@ export function DrawStats({draw, style}) {
         <>
           <Stat value={draw.viewer.entryCount} label="Your entries" />
           <Stat value={total} label="Total, live" />
-          <Stat value={formatOdds(draw)} label="Your odds" />
+          <Row style={styles.odds}>
+            <Stat value={formatOdds(draw)} label="Your odds" />
+          </Row>
         </>
       )}
     </Row>
@@ -39,4 +41,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.field,
   },
+  // "1 in 124" needs more than a third of a narrow phone.
+  odds: {flex: 1.25},
 });

@@ -12,7 +12,7 @@ export function EntryCountCard({draw, balance, count, maxCount, onChange}) {
         <View style={styles.texts}>
           <Text variant="heading">Entries</Text>
           <Text variant="caption" color="textSecondary">
-            {formatCoins(draw.entryCost)} each · up to {draw.maxEntriesPerUser}
+            {formatCoins(draw.entryCost)} each, max {draw.maxEntriesPerUser}
           </Text>
         </View>
         <IconButton

@@ -50,7 +50,8 @@ export function EntryForm({query, entryMutation}) {
         </>
       );
     }
-    if (restriction) {
+    // A retry can be pending after its first attempt has used up the limit.
+    if (restriction && !isPending) {
       const {title, message, canEarnCoins} = restriction;
       return (
         <>
@@ -72,7 +73,7 @@ export function EntryForm({query, entryMutation}) {
           />
         )}
         <Button
-          label={`Enter for ${formatCoins(count * draw.entryCost)}`}
+          label={`Enter for ${formatCoins((isPending ? variables.count : count) * draw.entryCost)}`}
           isPending={isPending}
           onPress={submitEntry}
         />

@@ -27,7 +27,7 @@ export function ChallengeRow({challenge}) {
     <Row style={styles.row}>
       <RewardTile illustration={ILLUSTRATIONS_BY_ACTION[challenge.action]} />
       <View style={styles.progress}>
-        <Row gap={spacing.sm}>
+        <Row gap={spacing.xs} isWrapping style={styles.labels}>
           <Text variant="bodyStrong" style={styles.title}>
             {title}
           </Text>
@@ -74,6 +74,7 @@ export function ChallengeRow({challenge}) {
 const styles = StyleSheet.create({
   row: {paddingVertical: spacing.sm},
   progress: {flex: 1, gap: spacing.sm},
-  title: {flex: 1},
+  labels: {justifyContent: 'space-between'},
+  title: {flexShrink: 1},
   claim: {maxWidth: '40%'},
 });
