@@ -111,4 +111,23 @@ defineScenes('organizer', [
       await page.getByRole('button', {name: 'Submit'}).click();
     },
   },
+  buildEventScene({
+    name: 'editor-category',
+    routeName: 'EventEditor',
+    buttons: ['Category'],
+  }),
+  {
+    ...ORGANIZER,
+    name: 'editor-conflict',
+    prepare: async ({api}) => {
+      const user = await api.createOrganizer();
+      return {user, event: await api.createDraft(user)};
+    },
+    open: async ({app, page, user, event: {id, version}}) => {
+      await app.navigate('EventEditor', {eventId: id});
+      await page.getByRole('textbox', {name: 'Venue'}).fill('The Cellar');
+      await user.patch(`/events/${id}`, {version, capacity: 40});
+      await page.getByRole('button', {name: 'Save draft'}).click();
+    },
+  },
 ]);

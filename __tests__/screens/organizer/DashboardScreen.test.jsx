@@ -14,6 +14,7 @@ function renderDashboard(getDashboard) {
 test('shows the six totals', async () => {
   renderDashboard({
     dailyJoins: DAILY_JOINS,
+    events: {items: [{}]},
     totals: {
       publishedCount: 18,
       joinCount: 912,

@@ -1,6 +1,7 @@
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, DateTime, bindparam, func, select
+from sqlalchemy import ARRAY, JSON, DateTime, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.local_time import get_local_time
@@ -22,20 +23,12 @@ CHART_DAY_COUNT = 14
 
 COUNTERS = (EventCounters.view_count, EventCounters.favorite_count, EventCounters.join_count)
 IS_OWN_EVENT = Event.organizer_id == bindparam("organizer_id")
-SELECT_TOTALS = (
-    select(
-        func.count().filter(Event.status == EventStatus.PUBLISHED).label("published_count"),
-        *(func.coalesce(func.sum(counter), 0).label(counter.key) for counter in COUNTERS),
-    )
-    .join_from(Event, EventCounters)
-    .where(IS_OWN_EVENT)
-)
 # width_bucket numbers the days from 1. Python computes their starts, which DST makes uneven.
 DAY_NUMBER = func.width_bucket(
     Participation.joined_at, bindparam("day_starts", type_=ARRAY(DateTime(timezone=True)))
 ).label("day_number")
-SELECT_JOINS_BY_DAY = (
-    select(DAY_NUMBER, func.count())
+JOINS_BY_DAY = (
+    select(DAY_NUMBER, func.count().label("join_count"))
     .join_from(Participation, Event)
     .where(
         IS_OWN_EVENT,
@@ -44,6 +37,16 @@ SELECT_JOINS_BY_DAY = (
         Participation.joined_at >= bindparam("period_start"),
     )
     .group_by(DAY_NUMBER)
+    .subquery()
+)
+SELECT_STATISTICS = (
+    select(
+        func.count().filter(Event.status == EventStatus.PUBLISHED).label("published_count"),
+        *(func.coalesce(func.sum(counter), 0).label(counter.key) for counter in COUNTERS),
+        select(func.json_object_agg(*JOINS_BY_DAY.c, type_=JSON)).label("joins_by_day_number"),
+    )
+    .join_from(Event, EventCounters)
+    .where(IS_OWN_EVENT)
 )
 PERFORMANCE_PAGES = PagedQuery(
     select(
@@ -56,36 +59,7 @@ PERFORMANCE_PAGES = PagedQuery(
 )
 
 
-async def load_totals(session: AsyncSession, organizer: User) -> DashboardTotals:
-    result = await session.execute(SELECT_TOTALS, {"organizer_id": organizer.id})
-    return DashboardTotals(
-        **result.one()._asdict(),
-        follower_count=organizer.follower_count,
-        rating=compute_average_rating(organizer.rating_sum, organizer.review_count),
-    )
-
-
-async def load_daily_joins(
-    session: AsyncSession, organizer: User, day_count: int
-) -> list[DailyJoins]:
-    """Count the current participants by the organizer's local day of joining, through today."""
-    day_starts = [
-        get_local_time(organizer.time_zone, day_offset=offset) for offset in range(1 - day_count, 1)
-    ]
-    result = await session.execute(
-        SELECT_JOINS_BY_DAY,
-        {"organizer_id": organizer.id, "day_starts": day_starts, "period_start": day_starts[0]},
-    )
-    counts = dict(result.all())
-    return [
-        DailyJoins(date=day_start.date(), join_count=counts.get(day_number, 0))
-        for day_number, day_start in enumerate(day_starts, start=1)
-    ]
-
-
-def compute_change_percent(previous: list[DailyJoins], current: list[DailyJoins]) -> int | None:
-    previous_count = sum(day.join_count for day in previous)
-    current_count = sum(day.join_count for day in current)
+def compute_change_percent(previous_count: int, current_count: int) -> int | None:
     return round(100 * (current_count / previous_count - 1)) if previous_count else None
 
 
@@ -114,11 +88,28 @@ async def list_event_performance(
 
 
 async def load_dashboard(session: AsyncSession, organizer: User, page: PageRequest) -> Dashboard:
-    days = await load_daily_joins(session, organizer, 2 * CHART_DAY_COUNT)
-    previous_days, current_days = days[:CHART_DAY_COUNT], days[CHART_DAY_COUNT:]
+    """The chart counts current participants by the organizer's local day of joining."""
+    today = get_local_time(organizer.time_zone)
+    day_starts = [today + timedelta(days=offset) for offset in range(1 - 2 * CHART_DAY_COUNT, 1)]
+    result = await session.execute(
+        SELECT_STATISTICS,
+        {"organizer_id": organizer.id, "day_starts": day_starts, "period_start": day_starts[0]},
+    )
+    statistics = result.one()
+    joins_by_day_number = statistics.joins_by_day_number or {}
+    counts = [joins_by_day_number.get(str(index + 1), 0) for index in range(len(day_starts))]
+    previous_counts, current_counts = counts[:CHART_DAY_COUNT], counts[CHART_DAY_COUNT:]
+
     return Dashboard(
-        totals=await load_totals(session, organizer),
-        daily_joins=current_days,
-        join_change_percent=compute_change_percent(previous_days, current_days),
+        totals=DashboardTotals(
+            **statistics._asdict(),
+            follower_count=organizer.follower_count,
+            rating=compute_average_rating(organizer.rating_sum, organizer.review_count),
+        ),
+        daily_joins=[
+            DailyJoins(date=day_start.date(), join_count=count)
+            for day_start, count in zip(day_starts[CHART_DAY_COUNT:], current_counts, strict=True)
+        ],
+        join_change_percent=compute_change_percent(sum(previous_counts), sum(current_counts)),
         events=await list_event_performance(session, organizer.id, page),
     )

@@ -8,6 +8,7 @@ import {
   pushDraft,
 } from '../../services/draftSync';
 import {submitEvent} from '../../services/publishingService';
+import {buildFormValues, hasChanges} from '../../utils/eventForm';
 import {showToast} from '../../utils/toast';
 
 const CONNECTION_ERROR_CODES = ['offline', 'timeout'];
@@ -45,6 +46,17 @@ export function useSaveEvent(draft, {onFieldErrors}) {
     }
   }
 
+  // Different values open the conflict sheet; a new status alone does not.
+  function handleConflict({serverEvent, message}) {
+    cacheEvent(serverEvent);
+    if (
+      draft.base &&
+      !hasChanges(buildFormValues(serverEvent), draft.base.values)
+    ) {
+      showToast(message);
+    }
+  }
+
   function handleError(error, {shouldSubmit}) {
     const canSyncLater =
       !shouldSubmit &&
@@ -52,8 +64,7 @@ export function useSaveEvent(draft, {onFieldErrors}) {
       draft.isChanged &&
       !draft.hasStoreFailed;
     if (error instanceof DraftConflictError) {
-      cacheEvent(error.serverEvent);
-      showToast(error.message);
+      handleConflict(error);
     } else if (error.fieldErrors) {
       onFieldErrors(error.fieldErrors);
     } else if (CONNECTION_ERROR_CODES.includes(error.code) && canSyncLater) {

@@ -22,10 +22,13 @@ const HEADER_OVERLAP = 40;
 export function DashboardScreen({navigation}) {
   const {user} = useAuth();
   const query = useDashboard();
+  const startsWithCard = query.data
+    ? query.data.events.length > 0
+    : query.isFetching;
 
   return (
     <Screen>
-      <Header overlap={HEADER_OVERLAP}>
+      <Header overlap={startsWithCard ? HEADER_OVERLAP : 0}>
         <Row>
           <Avatar name={user.displayName} photoUrl={user.photoUrl} />
           <View style={styles.identity}>
@@ -47,30 +50,25 @@ export function DashboardScreen({navigation}) {
         query={query}
         skeleton={<DashboardSkeleton />}
         contentStyle={styles.content}>
-        {({totals, dailyJoins, joinChangePercent, events}) => (
-          <>
-            <TotalsCard totals={totals} />
-            {events.length > 0 ? (
-              <>
-                <JoinsChart
-                  days={dailyJoins}
-                  changePercent={joinChangePercent}
-                />
-                <EventPerformanceTable events={events} query={query} />
-              </>
-            ) : (
-              <EmptyState
-                illustration="megaphone"
-                title="Publish your first event"
-                message="Once it’s approved, you’ll see here who looks, saves and joins."
-                action={{
-                  label: 'Create an event',
-                  onPress: () => navigation.navigate('EventEditor'),
-                }}
-              />
-            )}
-          </>
-        )}
+        {({totals, dailyJoins, joinChangePercent, events}) =>
+          events.length > 0 ? (
+            <>
+              <TotalsCard totals={totals} />
+              <JoinsChart days={dailyJoins} changePercent={joinChangePercent} />
+              <EventPerformanceTable events={events} query={query} />
+            </>
+          ) : (
+            <EmptyState
+              illustration="megaphone"
+              title="Publish your first event"
+              message="Once it’s approved, you’ll see here who looks, saves and joins."
+              action={{
+                label: 'Create an event',
+                onPress: () => navigation.navigate('EventEditor'),
+              }}
+            />
+          )
+        }
       </QueryScrollView>
     </Screen>
   );

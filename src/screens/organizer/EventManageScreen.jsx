@@ -1,15 +1,10 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {Fragment, useState} from 'react';
-import {
-  Header,
-  IconButton,
-  ListSkeleton,
-  QueryScrollView,
-  Screen,
-} from '../../components/ui';
+import {Header, IconButton, QueryScrollView, Screen} from '../../components/ui';
 import {useManagedEvent} from '../../hooks/useManagedEvents';
 import {ManagedDrawCard} from '../draws/ManagedDrawCard';
 import {EventActionTiles} from './EventActionTiles';
+import {EventManageSkeleton} from './EventManageSkeleton';
 import {EventMenu} from './EventMenu';
 import {EventStatusCard} from './EventStatusCard';
 import {EventStatusNotice} from './EventStatusNotice';
@@ -46,7 +41,7 @@ export function EventManageScreen({navigation, route}) {
       <QueryScrollView
         query={query}
         onRefresh={refreshScreen}
-        skeleton={<ListSkeleton imageSize={56} />}>
+        skeleton={<EventManageSkeleton />}>
         {event => (
           <Fragment key={event.id}>
             <EventStatusCard event={event} />
