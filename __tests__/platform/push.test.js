@@ -141,6 +141,21 @@ test('scheduleReminders replaces the triggers with the future ones', async () =>
   ]);
 });
 
+test('overlapping scheduleReminders calls run one after the other', async () => {
+  const reminder = {...NOTIFICATION, timestamp: Date.now() + 60_000};
+
+  await Promise.all([
+    push.scheduleReminders([reminder]),
+    push.scheduleReminders([]),
+  ]);
+
+  const [creationIndex] =
+    notifee.createTriggerNotification.mock.invocationCallOrder;
+  const cancellationIndexes =
+    notifee.cancelTriggerNotifications.mock.invocationCallOrder;
+  expect(cancellationIndexes.at(-1)).toBeGreaterThan(creationIndex);
+});
+
 test('unregister cancels notifications and clears the badge', async () => {
   await push.unregister();
 

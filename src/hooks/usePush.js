@@ -56,18 +56,19 @@ export function usePushDelivery() {
 export function useReminderSchedule() {
   const {push} = usePlatform();
   const isEnabled = useAuth().user?.notifyPrefs.reminders;
-  const {data: events} = useQuery({
+  const {data: events, dataUpdatedAt} = useQuery({
     queryKey: ['events', 'reminders'],
     queryFn: fetchReminderEvents,
     enabled: isEnabled === true,
     meta: {persist: false},
   });
 
+  // Runs after every refetch, because the permission may have been granted since.
   useEffect(() => {
     if (!isEnabled) {
       push.scheduleReminders([]);
     } else if (events) {
       push.scheduleReminders(buildReminders(events, Date.now()));
     }
-  }, [push, isEnabled, events]);
+  }, [push, isEnabled, events, dataUpdatedAt]);
 }

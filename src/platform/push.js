@@ -26,6 +26,7 @@ const BACKGROUND_FETCH_CONFIG = {
 let pressListener = null;
 // Holds a press that arrives before the navigator has subscribed.
 let pendingPress = null;
+let reminderUpdate = Promise.resolve();
 
 function emitPress(notifeeNotification) {
   const notification = fromNotifeeNotification(notifeeNotification);
@@ -70,6 +71,15 @@ function createReminderTrigger(reminder) {
   });
 }
 
+async function replaceReminderTriggers(reminders) {
+  await notifee.cancelTriggerNotifications();
+  // Notifee rejects a timestamp in the past.
+  const futureReminders = reminders.filter(
+    reminder => reminder.timestamp > Date.now(),
+  );
+  await Promise.all(futureReminders.map(createReminderTrigger));
+}
+
 /** The PushService of the phone app. */
 export const push = {
   /** Creates the Android channels and resolves the installation id. */
@@ -102,13 +112,11 @@ export const push = {
   },
 
   /** Replaces every scheduled reminder with `reminders`. */
-  async scheduleReminders(reminders) {
-    await notifee.cancelTriggerNotifications();
-    // Notifee rejects a timestamp in the past.
-    const futureReminders = reminders.filter(
-      reminder => reminder.timestamp > Date.now(),
-    );
-    await Promise.all(futureReminders.map(createReminderTrigger));
+  scheduleReminders(reminders) {
+    // Overlapping replacements would keep the triggers of both.
+    const replace = () => replaceReminderTriggers(reminders);
+    reminderUpdate = reminderUpdate.then(replace, replace);
+    return reminderUpdate;
   },
 
   setBadgeCount: count => notifee.setBadgeCount(count),

@@ -1,18 +1,13 @@
 import {
-  Avatar,
-  Card,
   EmptyState,
   Header,
-  ListRow,
   ListSkeleton,
   PagedList,
   Screen,
 } from '../../components/ui';
-import {StyleSheet} from 'react-native';
 import {useOrganizerProfile} from '../../hooks/useCommunity';
 import {useOrganizerReviews} from '../../hooks/useReviews';
-import {spacing} from '../../theme';
-import {formatRating} from './OrganizerRating';
+import {RatingSummary} from './RatingSummary';
 import {ReviewCard} from './ReviewCard';
 import {WriteReviewButton} from './WriteReviewButton';
 
@@ -34,23 +29,8 @@ export function ReviewsScreen({navigation, route}) {
         query={query}
         items={reviews}
         skeleton={<ListSkeleton imageSize={52} />}
-        renderItem={({item}) => <ReviewCard review={item} />}
-        header={
-          organizer && (
-            <Card style={styles.summary}>
-              <ListRow
-                title={organizer.displayName}
-                subtitle={formatRating(organizer)}
-                leading={
-                  <Avatar
-                    name={organizer.displayName}
-                    photoUrl={organizer.photoUrl}
-                  />
-                }
-              />
-            </Card>
-          )
-        }
+        renderItem={({item}) => <ReviewCard key={item.id} review={item} />}
+        header={organizer && <RatingSummary organizer={organizer} />}
         emptyState={
           <EmptyState
             illustration="star"
@@ -62,7 +42,3 @@ export function ReviewsScreen({navigation, route}) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {paddingVertical: spacing.xs},
-});

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   BottomBar,
   Card,
@@ -11,7 +11,7 @@ import {
   Text,
 } from '../../components/ui';
 import {useEvent} from '../../hooks/useEvent';
-import {spacing} from '../../theme';
+import {radii, spacing} from '../../theme';
 import {EventDetailContent} from '../event/EventDetailContent';
 import {EventDetailSkeleton} from '../event/EventDetailSkeleton';
 import {EventChangeList} from './EventChangeList';
@@ -52,7 +52,9 @@ export function ModerationPreviewScreen({navigation, route}) {
   );
   return (
     <Screen>
-      <Header title="Preview" onBack={goBack} />
+      <View style={styles.header}>
+        <Header title="Preview" onBack={goBack} />
+      </View>
       <ScreenScrollView onRefresh={query.refetch} contentStyle={styles.content}>
         <EventDetailContent
           event={event}
@@ -74,7 +76,9 @@ export function ModerationPreviewScreen({navigation, route}) {
 }
 
 const styles = StyleSheet.create({
-  content: {padding: 0, paddingTop: spacing.md, paddingBottom: spacing.xl},
+  // The photo fills the header's rounded corners.
+  header: {zIndex: 1, marginBottom: -radii.sheet},
+  content: {padding: 0, paddingBottom: spacing.xl},
   changes: {gap: spacing.sm},
   buttons: {flex: 1},
 });

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   card: {gap: spacing.md},
   summary: {gap: spacing.md},
   cover: {
-    height: 150,
+    aspectRatio: 1.6,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',

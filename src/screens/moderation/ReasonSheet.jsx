@@ -37,7 +37,7 @@ export function ReasonSheet({
             maxCodePoints={MAX_REASON_LENGTH}
           />
           {suggestions.length > 0 && (
-            <Row gap={spacing.xs} isWrapping>
+            <Row gap={spacing.sm} isWrapping>
               {suggestions.map(({label, reason}) => (
                 <Chip
                   key={label}
