@@ -1,3 +1,4 @@
+from dataclasses import replace
 from urllib.parse import parse_qsl
 
 import httpx
@@ -41,6 +42,18 @@ async def test_code_exchange_carries_a_signed_client_secret(sign_in, provider_mo
     assert (form["grant_type"], form["code"]) == ("authorization_code", "apple-code")
     assert (claims["iss"], claims["sub"]) == (config.team_id, CLIENT_ID)
     assert jwt.get_unverified_header(form["client_secret"])["kid"] == config.key_id
+
+
+async def test_android_exchange_uses_the_services_id_and_redirect_uri(app, sign_in, provider_mock):
+    android_fields = {"services_id": "services-id", "redirect_uri": "https://hereabouts.test/apple"}
+    issuer = provider_mock.issuer
+    issuer.apple_config = replace(issuer.apple_config, **android_fields)
+    app.state.identity_providers = issuer.create_providers(provider_mock.transport)
+
+    await sign_in("apple", {"authorizationCode": "apple-code"}, aud="services-id")
+
+    [form] = list_forms(provider_mock, apple.TOKEN_URL)
+    assert (form["client_id"], form["redirect_uri"]) == tuple(android_fields.values())
 
 
 @pytest.mark.parametrize("status_code", [400, 500])
