@@ -11,7 +11,7 @@ from hereabouts.draws.models import Draw
 from hereabouts.events.models import Event, EventCounters, EventStatus
 from hereabouts.events.ownership import HAS_ENDED, START_ORDER, build_counter_column
 from hereabouts.events.public_values import PUBLIC_END_AT
-from hereabouts.media.posters import get_default_poster_key
+from hereabouts.media.posters import get_cover_key
 from hereabouts.media.sizes import MediaSize
 from hereabouts.media.urls import build_media_url
 from hereabouts.organizers.schemas import DailyJoins, Dashboard, DashboardTotals, EventPerformance
@@ -75,7 +75,7 @@ async def list_event_performance(
             title=row.title,
             start_at=convert_to_zone(row.start_at, row.time_zone),
             thumbnail_url=build_media_url(
-                row.image_key or get_default_poster_key(row.category_id), MediaSize.THUMBNAIL
+                get_cover_key(row.image_key, row.category_id), MediaSize.THUMBNAIL
             ),
             view_count=row.view_count,
             favorite_count=row.favorite_count,

@@ -12,9 +12,9 @@ from hereabouts.draws.models import Draw
 from hereabouts.events.models import Event, EventCounters, EventStatus
 from hereabouts.events.ownership import HAS_ENDED, START_ORDER, build_counter_column
 from hereabouts.events.service import build_share_url
-from hereabouts.media.posters import get_default_poster_key
+from hereabouts.media.posters import get_cover_key
 from hereabouts.media.sizes import MediaSize
-from hereabouts.media.urls import build_media_url, build_optional_media_url
+from hereabouts.media.urls import build_media_url
 from hereabouts.participations.models import Participation
 from hereabouts.publishing.schemas import (
     EventGroup,
@@ -37,7 +37,7 @@ GROUP_INDEX = case(
 SELECT_SUMMARIES = select(
     *(Event.id, Event.status, Event.version, Event.title, Event.category_id),
     *(Event.start_at, Event.end_at, Event.time_zone, Event.venue_name, Event.capacity),
-    *(Event.image_keys, Event.reject_reason, Event.published_at),
+    *(Event.image_keys[1].label("image_key"), Event.reject_reason, Event.published_at),
     GROUP_INDEX.label("group_index"),
     build_counter_column(EventCounters.join_count),
     build_counter_column(EventCounters.waitlist_count),
@@ -49,7 +49,7 @@ SUMMARY_PAGES = PagedQuery(
 SELECT_MANAGED_EVENT = (
     SELECT_SUMMARIES.add_columns(
         *(Event.organizer_id, Event.description, Event.address, Event.lat, Event.lng),
-        *(Event.price_text, Event.created_at, Draw),
+        *(Event.price_text, Event.image_keys, Event.created_at, Draw),
         build_counter_column(EventCounters.view_count),
         build_counter_column(EventCounters.favorite_count),
         select(func.count(Participation.checked_in_at))
@@ -61,18 +61,14 @@ SELECT_MANAGED_EVENT = (
 )
 
 
-def get_cover_key(row: Row[*tuple[Any, ...]]) -> str | None:
-    if row.image_keys:
-        return str(row.image_keys[0])
-    return get_default_poster_key(row.category_id) if row.category_id else None
-
-
 def build_summary_values(row: Row[*tuple[Any, ...]]) -> dict[str, Any]:
     return row._asdict() | {
         "group": GROUPS[row.group_index],
         "start_at": row.start_at and convert_to_zone(row.start_at, row.time_zone),
         "end_at": row.end_at and convert_to_zone(row.end_at, row.time_zone),
-        "thumbnail_url": build_optional_media_url(get_cover_key(row), MediaSize.THUMBNAIL),
+        "thumbnail_url": build_media_url(
+            get_cover_key(row.image_key, row.category_id), MediaSize.THUMBNAIL
+        ),
     }
 
 
@@ -86,7 +82,7 @@ async def load_managed_event(session: AsyncSession, event: Event) -> ManagedEven
         allowed_actions=[action for action in ORGANIZER_ACTIONS if is_allowed(event, action)],
         images=[build_media_url(key, MediaSize.FULL) for key in row.image_keys],
         image_thumbnail_urls=[build_media_url(key, MediaSize.THUMBNAIL) for key in row.image_keys],
-        cover_url=build_optional_media_url(get_cover_key(row), MediaSize.CARD),
+        cover_url=build_media_url(get_cover_key(row.image_key, row.category_id), MediaSize.CARD),
         share_url=build_share_url(event.id),
         draw=row.Draw and ManagedDrawSummary.model_validate(row.Draw),
     )

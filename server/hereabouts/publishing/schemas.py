@@ -86,7 +86,7 @@ class ManagedEventSummary(Schema):
     time_zone: str
     venue_name: str
     capacity: int | None
-    thumbnail_url: str | None
+    thumbnail_url: str
     reject_reason: str | None
     join_count: int
     waitlist_count: int
@@ -106,7 +106,7 @@ class ManagedEvent(ManagedEventSummary):
     price_text: str | None
     images: list[str]
     image_thumbnail_urls: list[str]
-    cover_url: str | None
+    cover_url: str
     share_url: str
     view_count: int
     favorite_count: int
