@@ -8,6 +8,7 @@ import httpx
 import pytest
 
 from dev.database import create_temporary_database
+from tests.faults.instances import RedisInstance
 from tests.support.processes import (
     ApiProcess,
     CeleryProcess,
@@ -57,13 +58,14 @@ def test_api_serves_data_pages_and_posters_but_no_test_login(environment, bin_di
 
 
 def test_worker_runs_a_scheduled_job(environment, bin_directory, tmp_path):
-    arguments = ["worker", "--beat", "--pool=threads"]
+    arguments = ["worker", "--beat", "--concurrency=1"]
     python = bin_directory / "python"
 
-    with CeleryProcess(
-        arguments, environment, tmp_path / "worker.log", python, cwd=tmp_path
-    ) as worker:
-        wait_until(lambda: "succeeded" in worker.read_log(), "a job to finish")
+    with RedisInstance(tmp_path) as redis:
+        variables = environment | {"CELERY_BROKER_URL": redis.url}
+        log_path = tmp_path / "worker.log"
+        with CeleryProcess(arguments, variables, log_path, python, cwd=tmp_path) as worker:
+            wait_until(lambda: "succeeded" in worker.read_log(), "a job to finish")
 
     assert '"level": "error"' not in worker.read_log()
 
