@@ -1,6 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen} from '../screens/auth/SignInScreen';
-import {CityPickerScreen} from '../screens/location/CityPickerScreen';
 import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
 import {memberScreens, publicScreens} from './screens';
 import {TabNavigator} from './TabNavigator';
@@ -9,7 +8,12 @@ const Stack = createNativeStackNavigator();
 
 // Not native modals, which iOS would present above the sheets and toasts.
 const SLIDE_UP = {animation: 'slide_from_bottom'};
-const SLIDE_UP_SCREENS = ['EventEditor', 'PhotoEditor', 'WriteReview'];
+const SLIDE_UP_SCREENS = [
+  'CityPicker',
+  'EventEditor',
+  'PhotoEditor',
+  'WriteReview',
+];
 
 function renderScreens(screens) {
   return Object.entries(screens).map(([name, component]) => (
@@ -32,11 +36,7 @@ export function RootStack({hasEntered, isSignedIn, needsOnboarding}) {
       {hasEntered && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen
-            name="CityPicker"
-            component={CityPickerScreen}
-            options={SLIDE_UP}
-          />
+
           {renderScreens(publicScreens)}
         </>
       )}

@@ -1,5 +1,0 @@
-import {MapScreen} from './MapScreen';
-
-export const tabScreens = {Map: MapScreen};
-export const publicScreens = {};
-export const memberScreens = {};
