@@ -80,7 +80,8 @@ def decode_cursor(cursor: str, *value_types: type) -> tuple[Any, ...]:
 class PagedQuery:
     """`statement` in the order of `sort_key`, which must be unique and not null.
 
-    One at module level, with `bindparam` for its values, builds its SQL only once.
+    One at module level, with `bindparam` for its values, builds its SQL only once. An `aliased`
+    entity in `statement` needs a name.
     """
 
     statement: Select[*tuple[Any, ...]]
