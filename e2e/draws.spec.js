@@ -131,7 +131,11 @@ test('cancelling the event refunds an entrant who is watching My entries', async
   ).toBeVisible();
 });
 
-test('an organizer adds a draw from Event manage', async ({api, app, page}) => {
+test('an organizer adds a draw with a photo from Event manage', async ({
+  api,
+  app,
+  page,
+}) => {
   const organizer = await api.createOrganizer();
   const event = await api.publishEvent(organizer);
   await app.open({user: organizer, preferences: {isOrganizerMode: true}});
@@ -140,11 +144,17 @@ test('an organizer adds a draw from Event manage', async ({api, app, page}) => {
   await pressButton(app, /^Add a prize draw/);
   await page.getByLabel('Prize', {exact: true}).fill('Dinner for two');
   await page.getByLabel('How the winner collects').fill('Ask at the bar.');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(app, 'Add a photo');
+  await (await fileChooser).setFiles('src/assets/images/poster-food.jpg');
+  await expect(page.getByRole('button', {name: 'Remove photo'})).toBeVisible();
   await pressButton(app, 'Save draw');
 
   await expect(
     page.getByRole('button', {name: /^Dinner for two, 0 entries/}),
   ).toBeVisible();
+  const {draw} = await organizer.get(`/events/${event.id}`);
+  expect(draw.prizeImageUrl).toContain('/media/');
 });
 
 test('an organizer who is short of coins leaves organizer mode for the challenges', async ({

@@ -11,7 +11,7 @@ from hereabouts.draws.schemas import DrawRedemption, DrawResponse
 from hereabouts.draws.status import get_draw_status
 from hereabouts.events.models import Event, EventStatus
 from hereabouts.events.public_values import PUBLIC_TIME_ZONE, PUBLIC_TITLE
-from hereabouts.media.posters import get_default_poster_key
+from hereabouts.media.posters import get_cover_key
 from hereabouts.media.sizes import MediaSize
 from hereabouts.media.urls import build_optional_media_url
 
@@ -64,8 +64,7 @@ RESPONSE_COLUMNS = (
 def build_draw_response(row: Row[*tuple[Any, ...]]) -> DrawResponse:
     """Build the response from a `row` that has `RESPONSE_COLUMNS`."""
     values = row._asdict()
-    category_id = values["category_id"]
-    image_key = values["image_key"] or (category_id and get_default_poster_key(category_id))
+    image_key = get_cover_key(values["image_key"], values["category_id"])
     derived_values = {
         "prize_image": build_optional_media_url(values["prize_image_key"], MediaSize.CARD),
         "thumbnail_url": build_optional_media_url(image_key, MediaSize.THUMBNAIL),

@@ -12,7 +12,8 @@ export function EntryCountCard({draw, balance, count, maxCount, onChange}) {
         <View style={styles.texts}>
           <Text variant="heading">Entries</Text>
           <Text variant="caption" color="textSecondary">
-            {formatCoins(draw.entryCost)} each, max {draw.maxEntriesPerUser}
+            {formatCoins(draw.entryCost)} each, max&nbsp;
+            {draw.maxEntriesPerUser}
           </Text>
         </View>
         <IconButton
