@@ -25,8 +25,11 @@ function updateCachedData(queryClient, queryKey, updateData) {
   for (const query of queryClient.getQueryCache().findAll({queryKey})) {
     const {dataUpdatedAt, isInvalidated} = query.state;
     queryClient.setQueryData(query.queryKey, updateData, {
-      updatedAt: isInvalidated ? 0 : dataUpdatedAt,
+      updatedAt: dataUpdatedAt,
     });
+    if (isInvalidated) {
+      query.invalidate();
+    }
   }
 }
 

@@ -15,6 +15,7 @@ import {
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
 import {RootNavigator} from '../../../src/navigation/RootNavigator';
 import {buildEvent, getTimeFromNow} from '../../support/fixtures';
+import {pressControl} from '../../support/pressControl';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 import {
   renderWithProviders,
@@ -50,10 +51,6 @@ function dragCard(translationX, velocityX = 0) {
       {state: State.END, ...position},
     ]),
   );
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 test('mounts at most 3 cards', async () => {
@@ -119,7 +116,7 @@ test('a short drag keeps the card, which the buttons then act on', async () => {
   const {server, events} = await renderCards();
 
   await dragCard(60);
-  await pressButton('Skip');
+  await pressControl('Skip');
 
   await findTopCard('Event 2');
   expect(server.getRequests('addFavorite')).toEqual([]);
@@ -133,10 +130,10 @@ test.each([
   const {server} = await renderCards({
     responses: {addFavorite: {isFavorite: true}},
   });
-  await pressButton(name);
+  await pressControl(name);
   await findTopCard('Event 2');
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   await findTopCard('Event 1');
   expect(server.getRequests(operationId)).toHaveLength(1);
@@ -147,7 +144,7 @@ test('returns the card with the reason when saving fails', async () => {
   const addFavorite = createErrorResponse(503, {message: 'Try again soon.'});
   await renderCards({responses: {addFavorite}});
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   await screen.findByText('Try again soon.');
   expect(await findTopCard('Event 1')).toBeVisible();
@@ -157,7 +154,7 @@ test('returns the card without a request when offline', async () => {
   const {server} = await renderCards();
   await setOnline(false);
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   await screen.findByText('Connect to change your favorites.');
   expect(await findTopCard('Event 1')).toBeVisible();
@@ -167,8 +164,8 @@ test('returns the card without a request when offline', async () => {
 test('keeps a guest’s skip on the device until they ask to see it', async () => {
   const {server} = await renderCards({user: null, events: buildEvents(1)});
 
-  await pressButton('Skip');
-  await pressButton('Show skipped again');
+  await pressControl('Skip');
+  await pressControl('Show skipped again');
 
   await findTopCard('Event 1');
   expect(server.getRequests('addSkip')).toEqual([]);
@@ -177,7 +174,7 @@ test('keeps a guest’s skip on the device until they ask to see it', async () =
 test('asks a guest to sign in before saving', async () => {
   const {server} = await renderCards({user: null});
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('SignIn'));
   expect(server.getRequests('addFavorite')).toEqual([]);
@@ -191,7 +188,7 @@ test('loads the next page before the cards run out', async () => {
       : {items: [firstEvent], nextCursor: 'page-2'};
   await renderCards({responses: {listEvents}});
 
-  await pressButton('Skip');
+  await pressControl('Skip');
 
   expect(await findTopCard('Event 2')).toBeVisible();
 });

@@ -10,6 +10,7 @@ import {
   createUuid,
   getTimeFromNow,
 } from '../../support/fixtures';
+import {pressControl} from '../../support/pressControl';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 import {setOnline} from '../../support/renderWithProviders';
 
@@ -39,10 +40,6 @@ function findButton(name) {
   return screen.findByRole('button', {name});
 }
 
-async function pressButton(name) {
-  fireEvent.press(await findButton(name));
-}
-
 test.each([
   ['Full', {capacity: 2, joinCount: 2}],
   ['Cancelled', {status: 'cancelled', isJoined: true}],
@@ -65,7 +62,7 @@ test('Join confirms the seat', async () => {
   const {scriptChange} = renderDetail();
   scriptChange('joinEvent', {isJoined: true, joinCount: 1});
 
-  await pressButton('Join');
+  await pressControl('Join');
 
   expect(await screen.findByText('You’re going')).toBeVisible();
 });
@@ -78,7 +75,7 @@ test('a join that loses the last seat shows why and offers the waitlist', async 
     joinEvent: createErrorResponse(409, {message: 'This event is full.'}),
   });
 
-  await pressButton('Join');
+  await pressControl('Join');
 
   expect(await screen.findByText('This event is full.')).toBeOnTheScreen();
   expect(await findButton('Join waitlist')).toBeEnabled();
@@ -88,7 +85,7 @@ test('joining the waitlist shows the position', async () => {
   const {scriptChange} = renderDetail({capacity: 1, joinCount: 1});
   scriptChange('joinWaitlist', {waitlistPosition: 2, joinCount: 1});
 
-  await pressButton('Join waitlist');
+  await pressControl('Join waitlist');
 
   expect(await screen.findByText('2nd in line')).toBeVisible();
 });
@@ -99,10 +96,10 @@ test.each([
 ])('"%s" needs a confirmation', async (name, operationId, overrides) => {
   const {server} = renderDetail(overrides);
 
-  await pressButton('Leave');
+  await pressControl('Leave');
   await findButton(name);
   expect(server.getRequests(operationId)).toEqual([]);
-  await pressButton(name);
+  await pressControl(name);
 
   await waitFor(() => expect(server.getRequests(operationId)).toHaveLength(1));
 });
@@ -112,7 +109,7 @@ test('Join sends nothing offline and says why', async () => {
   await findButton('Join');
   await setOnline(false);
 
-  await pressButton('Join');
+  await pressControl('Join');
 
   await screen.findByText('Connect to join or leave events.');
   expect(server.getRequests('joinEvent')).toEqual([]);
@@ -121,7 +118,7 @@ test('Join sends nothing offline and says why', async () => {
 test('the heart fills before the server answers', async () => {
   renderDetail({}, {responses: {addFavorite: PENDING_RESPONSE}});
 
-  await pressButton('Add to favorites');
+  await pressControl('Add to favorites');
 
   expect(await findButton('Remove from favorites')).toBeVisible();
 });
@@ -130,7 +127,7 @@ test('the heart empties again when saving fails', async () => {
   const addFavorite = createErrorResponse(503, {message: 'Try again soon.'});
   renderDetail({}, {responses: {addFavorite}});
 
-  await pressButton('Add to favorites');
+  await pressControl('Add to favorites');
 
   await screen.findByText('Try again soon.');
   expect(await findButton('Add to favorites')).toBeVisible();
@@ -141,7 +138,7 @@ test('Share passes the link and records the share', async () => {
   const {device, server} = renderDetail({shareUrl});
   await screen.findByText('About');
 
-  await pressButton('Share');
+  await pressControl('Share');
 
   await waitFor(() =>
     expect(server.getRequests('recordEventShare')).toHaveLength(1),
@@ -153,7 +150,7 @@ test('"Add to calendar" opens the calendar file', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   const {event, platform} = renderDetail();
 
-  await pressButton('Add to calendar');
+  await pressControl('Add to calendar');
 
   expect(openUrl).toHaveBeenCalledWith(
     `${platform.apiUrl}/events/${event.id}/calendar.ics`,
@@ -190,7 +187,7 @@ test('the organizer manages the event instead of joining it', async () => {
 test('a guest who presses Join is asked to sign in', async () => {
   renderDetail({}, {user: null});
 
-  await pressButton('Join');
+  await pressControl('Join');
 
   expect(getCurrentRoute().name).toBe('SignIn');
 });

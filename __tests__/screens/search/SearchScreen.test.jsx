@@ -1,13 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildEvent} from '../../support/fixtures';
+import {pressControl} from '../../support/pressControl';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 
 async function typeSearch(text) {
   fireEvent.changeText(await screen.findByRole('searchbox'), text);
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 function listSearchTexts(server) {
@@ -40,7 +37,7 @@ test('a submitted search replaces an older one that differs in case', async () =
 
   await typeSearch('jazz');
   fireEvent(screen.getByRole('searchbox'), 'submitEditing');
-  await pressButton('Clear search');
+  await pressControl('Clear search');
 
   const recentTexts = screen.getAllByText(/^(jazz|tacos)$/i);
   expect(recentTexts.map(text => text.props.children)).toEqual([
@@ -54,7 +51,7 @@ test('a recent search can be repeated', async () => {
     preferences: {recentSearches: ['tacos']},
   });
 
-  await pressButton('tacos');
+  await pressControl('tacos');
 
   await screen.findByText('No events found');
   expect(listSearchTexts(server)).toEqual(['tacos']);
@@ -63,7 +60,7 @@ test('a recent search can be repeated', async () => {
 test('a recent search can be removed', async () => {
   renderScreen('Search', {preferences: {recentSearches: ['tacos', 'jazz']}});
 
-  await pressButton('Remove tacos');
+  await pressControl('Remove tacos');
 
   expect(screen.queryByText('tacos')).toBeNull();
   expect(screen.getByText('jazz')).toBeVisible();
@@ -72,7 +69,7 @@ test('a recent search can be removed', async () => {
 test('a category returns to the feed with that filter', async () => {
   renderScreen('Search');
 
-  await pressButton('Wellness');
+  await pressControl('Wellness');
 
   expect(getCurrentRoute().name).toBe('Discover');
   expect(await screen.findByRole('checkbox', {name: 'Wellness'})).toBeChecked();

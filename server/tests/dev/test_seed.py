@@ -4,15 +4,16 @@ import pytest
 import time_machine
 from sqlalchemy import func, select
 
+from dev.app import create_dev_app
 from dev.seed.catalog import build_seed_id, load_venues
 from dev.seed.service import seed_database
+from dev.smtp_sink import SmtpSink
 from hereabouts.core.time import get_current_time
 from hereabouts.draws.models import Draw, DrawStatus
 from hereabouts.draws.winning_number import compute_winning_number, hash_seed
 from hereabouts.events.models import Event, EventStatus, EventView
 from hereabouts.favorites.models import Favorite
 from hereabouts.maintenance.reconciliation import find_discrepancies
-from hereabouts.users.models import User
 
 PARTICIPANT_LIST_PATHS = [
     "/events",
@@ -28,6 +29,13 @@ PARTICIPANT_LIST_PATHS = [
 @pytest.fixture
 def run_seed(run_job):
     return lambda: run_job(lambda context: seed_database(context.session))
+
+
+async def sign_in(client, subject):
+    account = {"provider": "google", "subject": subject, "displayName": subject}
+    credential = (await client.post("/dev/identity-tokens", json=account)).json()
+    response = await client.post("/auth/google", json=credential | {"timeZone": "America/Chicago"})
+    return {"Authorization": f"Bearer {response.json()['accessToken']}"}
 
 
 async def count_live_events(session):
@@ -64,10 +72,11 @@ async def test_counters_and_ledger_reconcile(run_seed, session):
     ],
 )
 async def test_lists_of_each_test_account_have_content(
-    run_seed, session, client, authorize, subject, paths
+    run_seed, create_client, settings, subject, paths
 ):
     await run_seed()
-    headers = authorize(await session.get(User, build_seed_id("users", subject)))
+    client = create_client(create_dev_app(settings, SmtpSink()))
+    headers = await sign_in(client, subject)
 
     for path in paths:
         response = await client.get(path, headers=headers)

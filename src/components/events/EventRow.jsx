@@ -65,7 +65,11 @@ export function EventRow({event, onOpen, style, children}) {
             numberOfLines={2}>
             {event.title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            ellipsizeMode="middle">
             {venueText}
           </Text>
           {badges.length > 0 && (

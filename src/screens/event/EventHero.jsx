@@ -8,9 +8,16 @@ export const HERO_OVERLAP = 56;
 
 const HEIGHT_FRACTION = 0.43;
 const PREVIEW_HEIGHT = 280;
+// A built-in poster has its subject above the center, so it is cropped lower.
+const POSTER_HEIGHT_FACTOR = 1.3;
 
 export function useHeroHeight() {
   return Math.round(useWindowDimensions().height * HEIGHT_FRACTION);
+}
+
+function getImageHeight(url, pageHeight) {
+  const isPoster = url?.includes('/media/posters/');
+  return isPoster ? pageHeight * POSTER_HEIGHT_FACTOR : pageHeight;
 }
 
 /** The event's images, side by side. A tap opens them full screen. */
@@ -20,7 +27,7 @@ export function EventHero({event, isPreview}) {
   const [pageIndex, setPageIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState(null);
   const {images, imageCardUrls = images} = event;
-  const size = {width, height: isPreview ? PREVIEW_HEIGHT : heroHeight};
+  const height = isPreview ? PREVIEW_HEIGHT : heroHeight;
   const pageUrls = images.length > 0 ? imageCardUrls : [event.coverUrl];
 
   return (
@@ -41,8 +48,9 @@ export function EventHero({event, isPreview}) {
             key={index}
             aria-label={`Photo ${index + 1} of ${pageUrls.length}`}
             disabled={images.length === 0}
-            onPress={() => setViewerIndex(index)}>
-            <Photo uri={url} style={size} />
+            onPress={() => setViewerIndex(index)}
+            style={[styles.page, {width, height}]}>
+            <Photo uri={url} style={{height: getImageHeight(url, height)}} />
           </Touchable>
         ))}
       </ScrollView>
@@ -71,6 +79,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
   },
+  page: {overflow: 'hidden'},
   counter: {
     position: 'absolute',
     right: spacing.lg,

@@ -11,7 +11,11 @@ export function EventStateNotice({event}) {
         tone="danger"
         icon="close-circle-outline"
         title="This event was cancelled"
-        message="It won’t take place. Coins spent on an open draw were refunded."
+        message={
+          event.draw?.status === 'cancelled'
+            ? 'It won’t take place. Coins spent on its draw were refunded.'
+            : 'It won’t take place.'
+        }
       />
     );
   }

@@ -1,19 +1,16 @@
 import {StyleSheet} from 'react-native';
-import {Badge, Card, Divider, Icon, Row, Text} from '../../components/ui';
+import {Badge, Card, Divider, Row, Text} from '../../components/ui';
 import {getCategory} from '../../data/categories';
-import {useDistanceText} from '../../hooks/useDistanceText';
 import {useNow} from '../../hooks/useNow';
 import {spacing} from '../../theme';
 import {getAvailabilityBadge, isPublic} from '../../utils/eventAvailability';
 import {isLive} from '../../utils/eventTime';
-import {joinDetails} from '../../utils/format';
-import {FactRow} from './FactRow';
 import {OrganizerRow} from './OrganizerRow';
 import {ScheduleRow} from './ScheduleRow';
+import {VenueRow} from './VenueRow';
 
 export function EventSummaryCard({event, isPreview}) {
   const now = useNow();
-  const distanceText = useDistanceText(event);
   const category = getCategory(event.categoryId);
   const availabilityBadge = !isPreview && getAvailabilityBadge(event, now);
 
@@ -36,16 +33,7 @@ export function EventSummaryCard({event, isPreview}) {
           hasCalendarButton={!isPreview && isPublic(event)}
         />
       ) : null}
-      {event.venueName ? (
-        <FactRow
-          tile={<Icon name="location-outline" size={22} />}
-          title={event.venueName}
-          subtitle={joinDetails(
-            event.address,
-            distanceText && `${distanceText} away`,
-          )}
-        />
-      ) : null}
+      {event.venueName ? <VenueRow event={event} /> : null}
       <Divider />
       <OrganizerRow organizer={event.organizer} isPreview={isPreview} />
     </Card>

@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import Animated, {interpolate, useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {IconButton, Row, Text} from '../../components/ui';
+import {HeaderPattern, IconButton, Row, Text} from '../../components/ui';
 import {usePlatform} from '../../context/PlatformContext';
 import {useTheme} from '../../context/ThemeContext';
 import {useShareEvent} from '../../hooks/useShareEvent';
-import {sizes, spacing} from '../../theme';
+import {radii, sizes, spacing} from '../../theme';
 import {isPublic} from '../../utils/eventAvailability';
 import {HERO_OVERLAP, useHeroHeight} from './EventHero';
 import {EventMenuButton} from './EventMenuButton';
@@ -18,7 +18,7 @@ export function EventTopBar({event, scrollY, onBack}) {
   const {colors} = useTheme();
   const {top} = useSafeAreaInsets();
   const shareEvent = useShareEvent();
-  const barHeight = top + sizes.touchTarget + 2 * spacing.sm;
+  const barHeight = top + spacing.sm + sizes.touchTarget + spacing.lg;
   const fadeEndY = useHeroHeight() - HERO_OVERLAP - barHeight;
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(
@@ -36,8 +36,13 @@ export function EventTopBar({event, scrollY, onBack}) {
         style={[styles.statusBarScrim, {height: top * 1.5}]}
       />
       <Animated.View
-        style={[styles.background, {backgroundColor: colors.header}, fadeStyle]}
-      />
+        style={[
+          styles.background,
+          {backgroundColor: colors.header},
+          fadeStyle,
+        ]}>
+        <HeaderPattern />
+      </Animated.View>
       <Row gap={spacing.sm} style={styles.buttons}>
         <IconButton
           icon="chevron-back"
@@ -77,7 +82,13 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   statusBarScrim: {position: 'absolute', top: 0, left: 0, right: 0},
-  background: {position: 'absolute', inset: 0},
-  buttons: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+  background: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+  },
+  buttons: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
   title: {flex: 1, paddingLeft: spacing.xs},
 });
