@@ -18,7 +18,6 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.categories import CategoryId
 from hereabouts.core.pagination import Page, encode_cursor
 from hereabouts.core.time import convert_to_zone, get_current_time
 from hereabouts.discovery.schemas import EventCard
@@ -26,7 +25,7 @@ from hereabouts.draws.models import Draw, DrawStatus
 from hereabouts.events.models import Event, EventCounters, EventStatus
 from hereabouts.events.public_values import REVIEWED_FIELD_NAMES, build_public_column
 from hereabouts.favorites.models import Favorite
-from hereabouts.media.posters import get_default_poster_key
+from hereabouts.media.posters import get_cover_key
 from hereabouts.media.sizes import MediaSize
 from hereabouts.media.urls import build_media_url, build_optional_media_url
 from hereabouts.participations.models import Participation, ParticipationStatus
@@ -65,7 +64,7 @@ SELECT_CARDS = (
         Event.category_id,
         Event.price_text,
         Event.capacity,
-        Event.image_keys[1].label("cover_key"),
+        Event.image_keys[1].label("first_image_key"),
         *(build_public_column(name).label(name) for name in REVIEWED_FIELD_NAMES),
         EventCounters.favorite_count,
         EventCounters.join_count,
@@ -120,12 +119,8 @@ def build_next_cursor(rows: list[dict[str, Any]], limit: int) -> str | None:
     return encode_cursor(*sort_values, last_row["id"])
 
 
-def get_cover_key(row: dict[str, Any]) -> str:
-    return row["cover_key"] or get_default_poster_key(row["category_id"] or CategoryId.COMMUNITY)
-
-
 def build_card_fields(row: dict[str, Any]) -> dict[str, Any]:
-    cover_key = get_cover_key(row)
+    cover_key = get_cover_key(row["first_image_key"], row["category_id"])
     # The public does not learn whether an edit was rejected or withdrawn.
     is_in_review = row["status"] in IN_REVIEW_STATUSES
     return row | {

@@ -14,6 +14,7 @@ from hereabouts.events.models import Announcement, Event, EventCounters, EventSt
 from hereabouts.events.public_values import REVIEWED_FIELD_NAMES
 from hereabouts.events.service import build_share_url, is_visible_to
 from hereabouts.follows.models import Follow
+from hereabouts.media.posters import get_cover_key
 from hereabouts.media.sizes import MediaSize
 from hereabouts.media.urls import build_media_url, build_optional_media_url
 from hereabouts.reviews.eligibility import is_reviewable
@@ -64,7 +65,7 @@ async def load_event_detail(
     if is_organizer or is_under_review_by(event, viewer):
         row |= {name: getattr(event, name) for name in REVIEWED_FIELD_NAMES}
 
-    image_keys = event.image_keys or [cards.get_cover_key(row)]
+    image_keys = event.image_keys or [get_cover_key(None, event.category_id)]
     detail = cards.build_card_fields(row)
     detail["organizer"] |= {name: row[name] for name in ("follower_count", "is_following")}
     detail |= {
