@@ -55,7 +55,7 @@ async def list_unfinished_event_ids(session: AsyncSession, organizer_id: UUID) -
     return list(await session.scalars(statement))
 
 
-async def retire_event(session: AsyncSession, event_id: UUID) -> None:
+async def delete_or_cancel_event(session: AsyncSession, event_id: UUID) -> None:
     """Delete an event that was never published, or cancel it with refunds."""
     event = await lock_event(session, event_id)
     if event.published_at is None:

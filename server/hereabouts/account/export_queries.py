@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Select, Uuid, bindparam, case, select
+from sqlalchemy import Select, Uuid, bindparam, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from hereabouts.auth.models import TokenFamily
@@ -17,12 +17,10 @@ from hereabouts.moderation.models import ModerationDecision, Report
 from hereabouts.notifications.models import Notification
 from hereabouts.participations.models import Participation, WaitlistEntry
 from hereabouts.reviews.models import Review
-from hereabouts.users.models import FORMER_MEMBER_NAME, Block, User
+from hereabouts.users.models import PUBLIC_DISPLAY_NAME, Block, User
 
 USER_ID = bindparam("user_id", type_=Uuid)
-OTHER_USER_NAME = case(
-    (User.deletion_requested_at.is_(None), User.display_name), else_=FORMER_MEMBER_NAME
-).label("display_name")
+OTHER_USER_NAME = PUBLIC_DISPLAY_NAME.label("display_name")
 
 
 def select_columns(model: Any, column_names: str) -> Select[Any]:
@@ -45,7 +43,7 @@ def select_event_rows(user_column: InstrumentedAttribute[Any], column_names: str
 
 
 EXPORT_QUERIES: dict[str, Select[Any]] = {
-    "sign_ins": select_user_rows(TokenFamily.user_id, "revoked_at created_at"),
+    "sign_ins": select_user_rows(TokenFamily.user_id, "push_token revoked_at created_at"),
     "favorites": select_event_rows(Favorite.user_id, "created_at"),
     "skips": select_event_rows(Skip.user_id, "created_at"),
     "views": select_event_rows(EventView.user_id, "created_at"),

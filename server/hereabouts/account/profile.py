@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.account.errors import ModeratorCannotOrganizeError
@@ -71,21 +70,6 @@ async def grant_organizer_role(session: AsyncSession, user_id: UUID) -> User:
         raise ModeratorCannotOrganizeError
     user.role = UserRole.ORGANIZER
     return user
-
-
-async def assign_push_token(session: AsyncSession, user: User, push_token: str) -> None:
-    """Give the token to `user` only: an offline sign-out leaves it on the previous account."""
-    affected_user_ids = await session.scalars(
-        select(User.id)
-        .where((User.push_token == push_token) | (User.id == user.id))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-    )
-    previous_user_ids = set(affected_user_ids) - {user.id}
-    await session.execute(
-        update(User).where(User.id.in_(previous_user_ids)).values(push_token=None)
-    )
-    user.push_token = push_token
 
 
 async def _resolve_photo_key(session: AsyncSession, user_id: UUID, url: str | None) -> str | None:

@@ -4,7 +4,8 @@ from hereabouts.account import deletion, profile
 from hereabouts.account.errors import ModeratorCannotOrganizeError
 from hereabouts.account.export import DataExport, build_data_export
 from hereabouts.account.schemas import PushTokenRequest, UserAccount, UserUpdate
-from hereabouts.auth.dependencies import CurrentUser, limit_rate
+from hereabouts.auth.dependencies import CurrentClaims, CurrentUser, limit_rate
+from hereabouts.auth.push_tokens import assign_push_token
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import declare_errors
 from hereabouts.core.rate_limits import RateLimit
@@ -37,9 +38,9 @@ async def acquire_organizer_role(session: DatabaseSession, user: CurrentUser) ->
 
 @router.put("/me/push-token", status_code=204)
 async def set_push_token(
-    body: PushTokenRequest, session: DatabaseSession, user: CurrentUser
+    body: PushTokenRequest, session: DatabaseSession, user: CurrentUser, claims: CurrentClaims
 ) -> None:
-    await profile.assign_push_token(session, user, body.push_token)
+    await assign_push_token(session, user.id, claims.family_id, body.push_token)
     await session.commit()
 
 

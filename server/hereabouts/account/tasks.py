@@ -80,7 +80,7 @@ async def _release_user_activity(session: AsyncSession, user_id: UUID) -> None:
         await release_user_seat(session, event_id, user_id)
         await session.commit()
     for event_id in await deletion.list_unfinished_event_ids(session, user_id):
-        await deletion.retire_event(session, event_id)
+        await deletion.delete_or_cancel_event(session, event_id)
         await session.commit()
     await remove_user_follows(session, user_id)
     await session.commit()

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hereabouts.core.models import Base, CreationTime, UuidPrimaryKey
@@ -11,9 +11,11 @@ class TokenFamily(Base):
     """One sign-in on one device. Revoking it invalidates its access and refresh tokens."""
 
     __tablename__ = "token_families"
+    __table_args__ = (Index(None, "push_token", postgresql_where="push_token IS NOT NULL"),)
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    push_token: Mapped[str | None]
     revoked_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
 

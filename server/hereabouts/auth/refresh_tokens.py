@@ -14,6 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.auth.access_tokens import create_access_token
 from hereabouts.auth.models import RefreshToken, TokenFamily
+from hereabouts.auth.push_tokens import update_user_push_tokens
 from hereabouts.auth.schemas import TokenPair
 from hereabouts.core.settings import Settings
 from hereabouts.core.time import get_current_time
@@ -59,9 +60,9 @@ async def revoke_token_family(session: AsyncSession, refresh_token: str) -> None
     )
     if family is not None:
         # The user is locked before the family, as in account deletion.
-        user = await lock_user(session, family.user_id)
-        user.push_token = None
+        await lock_user(session, family.user_id)
         family.revoked_at = get_current_time()
+        await update_user_push_tokens(session, [family.user_id])
 
 
 async def revoke_user_tokens(session: AsyncSession, user_id: UUID) -> None:

@@ -2,7 +2,16 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy import (
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    Index,
+    Text,
+    UniqueConstraint,
+    case,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -32,7 +41,6 @@ class User(Base):
         CheckConstraint("follower_count >= 0", name="follower_count"),
         CheckConstraint("rating_sum BETWEEN review_count AND review_count * 5", name="rating_sum"),
         Index(None, "subject_hash", postgresql_where=text("subject_hash IS NOT NULL")),
-        Index(None, "push_token", postgresql_where=text("push_token IS NOT NULL")),
         Index(
             None,
             "deletion_requested_at",
@@ -93,6 +101,13 @@ class User(Base):
     @property
     def is_active(self) -> bool:
         return self.suspended_at is None and self.deletion_requested_at is None
+
+
+# The SQL equivalent of `User.is_active`.
+IS_ACTIVE_USER = User.suspended_at.is_(None) & User.deletion_requested_at.is_(None)
+PUBLIC_DISPLAY_NAME = case(
+    (User.deletion_requested_at.is_(None), User.display_name), else_=FORMER_MEMBER_NAME
+)
 
 
 class Block(Base):

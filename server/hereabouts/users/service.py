@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.users.models import User
@@ -12,3 +13,15 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     return await session.get_one(
         User, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
+
+
+async def lock_users(session: AsyncSession, condition: ColumnElement[bool]) -> dict[UUID, User]:
+    """Lock the users that match `condition` in id order, and return them by id."""
+    users = await session.scalars(
+        select(User)
+        .where(condition)
+        .order_by(User.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return {user.id: user for user in users}

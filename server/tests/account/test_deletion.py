@@ -168,7 +168,7 @@ async def test_failure_blocks_no_other_user_and_is_retried(
         raise ConnectionError
 
     with monkeypatch.context() as patch:
-        patch.setattr(deletion, "retire_event", raise_error)
+        patch.setattr(deletion, "delete_or_cancel_event", raise_error)
         await run_job(process_deletion_requests)
     assert len((await session.scalars(select_unprocessed)).all()) == 1
 
