@@ -10,6 +10,7 @@ import {CARD_STACK_KEY, FEED_KEY} from '../services/eventCache';
 import {fetchEvents, fetchFeedSuggestion} from '../services/eventService';
 import {MAX_RADIUS_KM} from '../utils/filters';
 import {useFilters} from './useFilters';
+import {useIsOnline} from './useIsOnline';
 import {usePagedQuery} from './usePagedQuery';
 
 function useFeedParams(excludeInteracted) {
@@ -64,11 +65,13 @@ export function useFeedSuggestion({excludeInteracted}) {
 /** Searches the widest radius, whatever the filters are. */
 export function useEventSearch(searchText) {
   const {position} = useLocation();
+  const isOnline = useIsOnline();
   const params = {...position, radius: MAX_RADIUS_KM, q: searchText};
   return usePagedQuery({
     queryKey: ['events', 'search', params],
     fetchPage: options => fetchEvents({...params, ...options}),
-    placeholderData: keepPreviousData,
+    // Offline, the previous results would never be replaced.
+    placeholderData: isOnline ? keepPreviousData : undefined,
     meta: {persist: false},
   });
 }

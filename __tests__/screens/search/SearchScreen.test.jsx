@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {buildEvent} from '../../support/fixtures';
 import {pressControl} from '../../support/pressControl';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
+import {setOnline} from '../../support/renderWithProviders';
 
 async function typeSearch(text) {
   fireEvent.changeText(await screen.findByRole('searchbox'), text);
@@ -30,6 +31,18 @@ test('says when nothing matches', async () => {
   await typeSearch('zither');
 
   expect(await screen.findByText('No events found')).toBeVisible();
+});
+
+test('does not show earlier results for a search typed offline', async () => {
+  renderScreen('Search', {events: [buildEvent({title: 'Jazz'})]});
+  await typeSearch('jazz');
+  await screen.findByRole('button', {name: /^Jazz,/});
+  await setOnline(false);
+
+  await typeSearch('tacos');
+
+  expect(await screen.findByText('You’re offline')).toBeVisible();
+  expect(screen.queryByRole('button', {name: /^Jazz,/})).toBeNull();
 });
 
 test('a submitted search replaces an older one that differs in case', async () => {

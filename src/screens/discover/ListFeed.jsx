@@ -1,3 +1,4 @@
+import {hashKey} from '@tanstack/react-query';
 import {StyleSheet} from 'react-native';
 import {EventList} from '../../components/events/EventList';
 import {Button} from '../../components/ui';
@@ -12,11 +13,13 @@ import {EmptyFeed} from './EmptyFeed';
 export function ListFeed({onShowCards}) {
   const now = useNow();
   const buttonOffset = useBottomInset() + spacing.md;
-  const {query} = useEventFeed({excludeInteracted: false});
+  const {query, queryKey} = useEventFeed({excludeInteracted: false});
 
   return (
     <>
       <EventList
+        // Other filters start at the top, even when their list is cached.
+        key={hashKey(queryKey)}
         query={query}
         events={query.data?.filter(event => !hasEnded(event, now))}
         getSectionTitle={event => getDaySectionTitle(event, now)}

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Row, Text} from '../../components/ui';
+import {ListRow} from '../../components/ui';
 import {useTheme} from '../../context/ThemeContext';
 import {radii, sizes} from '../../theme';
 
@@ -7,26 +7,24 @@ import {radii, sizes} from '../../theme';
 export function FactRow({tile, title, subtitle, children}) {
   const {colors} = useTheme();
   return (
-    <Row>
-      <View
-        aria-hidden
-        style={[styles.tile, {backgroundColor: colors.surfaceVariant}]}>
-        {tile}
-      </View>
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
-      {children}
-    </Row>
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={
+        <View
+          aria-hidden
+          style={[styles.tile, {backgroundColor: colors.surfaceVariant}]}>
+          {tile}
+        </View>
+      }
+      trailing={children}
+      style={styles.row}
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  row: {minHeight: sizes.touchTarget, paddingVertical: 0},
   tile: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
@@ -34,5 +32,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.field,
   },
-  texts: {flex: 1},
 });

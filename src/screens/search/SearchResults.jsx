@@ -18,6 +18,7 @@ export function SearchResults({searchText, onOpenEvent, onClear}) {
 
   return (
     <EventList
+      key={searchText}
       query={query}
       getSectionTitle={event => getDaySectionTitle(event, now)}
       renderEvent={event => <EventRow event={event} onOpen={handleOpen} />}
