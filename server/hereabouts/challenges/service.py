@@ -27,6 +27,12 @@ SELECT_CHALLENGES_WITH_PROGRESS = (
         *Challenge.__table__.columns,
         func.least(func.coalesce(ChallengeProgress.count, 0), Challenge.target).label("count"),
         ChallengeProgress.claimed_at,
+        coins.build_has_transaction(CoinReason.PROFILE, coins.PROFILE_SOURCE.ref_id).label(
+            "is_profile_paid"
+        ),
+        coins.build_has_transaction(CoinReason.SHARE_APP, bindparam("share_ref_id")).label(
+            "is_share_paid"
+        ),
     )
     .outerjoin(
         ChallengeProgress,
@@ -71,21 +77,17 @@ async def record_action(
 
 async def list_challenges(session: AsyncSession, user: User) -> ChallengeList:
     day = await ensure_current_day(session, user)
-    result = await session.execute(
-        SELECT_CHALLENGES_WITH_PROGRESS, {"user_id": user.id, "active_date": day.active_date}
-    )
-    share_source = _build_share_source(day.active_date)
+    parameters = {
+        "user_id": user.id,
+        "active_date": day.active_date,
+        "share_ref_id": _build_share_source(day.active_date).ref_id,
+    }
+    rows = (await session.execute(SELECT_CHALLENGES_WITH_PROGRESS, parameters)).all()
     return ChallengeList(
-        items=[ChallengeResponse.model_validate(dict(row)) for row in result.mappings()],
+        items=[ChallengeResponse.model_validate(row._asdict()) for row in rows],
         resets_at=day.ends_at,
-        profile_task=RewardTask(
-            reward=coins.PROFILE_REWARD,
-            is_done=await coins.has_transaction(session, user.id, coins.PROFILE_SOURCE),
-        ),
-        share_app_task=RewardTask(
-            reward=coins.SHARE_APP_REWARD,
-            is_done=await coins.has_transaction(session, user.id, share_source),
-        ),
+        profile_task=RewardTask(reward=coins.PROFILE_REWARD, is_done=rows[0].is_profile_paid),
+        share_app_task=RewardTask(reward=coins.SHARE_APP_REWARD, is_done=rows[0].is_share_paid),
     )
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     DateTime,
+    Exists,
     Insert,
     Integer,
     Select,
@@ -43,13 +44,16 @@ def _build_ledger_insert(user_id: ColumnElement[UUID], amount: ColumnElement[int
     return insert(CoinTransaction).from_select(list(values), select(*values.values()))
 
 
-SELECT_HAS_TRANSACTION = select(
-    exists().where(
+def build_has_transaction(reason: object, ref_id: object) -> Exists:
+    """Build a test for a ledger row of the user in the `user_id` parameter."""
+    return exists().where(
         CoinTransaction.user_id == bindparam("user_id"),
-        CoinTransaction.reason == bindparam("reason"),
-        CoinTransaction.ref_id == bindparam("ref_id"),
+        CoinTransaction.reason == reason,
+        CoinTransaction.ref_id == ref_id,
     )
-)
+
+
+SELECT_HAS_TRANSACTION = select(build_has_transaction(bindparam("reason"), bindparam("ref_id")))
 
 DEBITED_USER = (
     update(User)
@@ -94,17 +98,13 @@ class CoinSource:
 PROFILE_SOURCE = CoinSource(CoinReason.PROFILE, "profile", "Completed your profile")
 
 
-async def has_transaction(session: AsyncSession, user_id: UUID, source: CoinSource) -> bool:
-    parameters = {"user_id": user_id, "reason": source.reason, "ref_id": source.ref_id}
-    return bool(await session.scalar(SELECT_HAS_TRANSACTION, parameters))
-
-
 async def credit_coins(
     session: AsyncSession, user_id: UUID, amount: int, source: CoinSource
 ) -> int:
     """Credit `amount` once per `source`. Return the amount credited, which is 0 for a repeat."""
     user = await lock_user(session, user_id)
-    if await has_transaction(session, user_id, source):
+    parameters = {"user_id": user_id, "reason": source.reason, "ref_id": source.ref_id}
+    if await session.scalar(SELECT_HAS_TRANSACTION, parameters):
         return 0
     user.coin_balance += amount
     session.add(CoinTransaction(user_id=user_id, amount=amount, **asdict(source)))
