@@ -18,7 +18,7 @@ from hereabouts.events.public_values import (
 )
 from hereabouts.events.service import lock_event
 from hereabouts.follows.service import IS_ACTIVE
-from hereabouts.media.posters import get_default_poster_key
+from hereabouts.media.posters import get_cover_key
 from hereabouts.media.sizes import MediaSize
 from hereabouts.media.urls import build_media_url
 from hereabouts.media.user_summary import build_user_summary
@@ -57,8 +57,7 @@ def build_value_fields(values: ReviewedValues) -> dict[str, Any]:
 
 
 def build_queued_event(event: Event, organizer: QueuedEventOrganizer) -> QueuedEvent:
-    default_poster_key = get_default_poster_key(event.category_id or CategoryId.COMMUNITY)
-    cover_key = next(iter(event.image_keys), default_poster_key)
+    cover_key = get_cover_key(next(iter(event.image_keys), None), event.category_id)
     is_edit = has_unapproved_changes(event)
     return QueuedEvent(
         **build_value_fields(get_latest_values(event)),

@@ -22,7 +22,11 @@ export function ReviewsScreen({navigation, route}) {
         title="Reviews"
         onBack={navigation.goBack}
         actions={
-          <WriteReviewButton organizerId={organizerId} variant="accent" />
+          <WriteReviewButton
+            organizerId={organizerId}
+            label="Write"
+            variant="accent"
+          />
         }
       />
       <PagedList

@@ -13,6 +13,7 @@ export function WriteReviewButton({organizerId, eventId, ...props}) {
   return (
     <Button
       label="Write review"
+      aria-label="Write review"
       icon="create-outline"
       variant="secondary"
       isSmall
