@@ -44,6 +44,8 @@ export function useEventFeed({excludeInteracted}) {
   const query = usePagedQuery({
     queryKey,
     fetchPage: options => fetchEvents({...position, ...params, ...options}),
+    // The stored copy can be recent and still lack the last swipes.
+    refetchOnMount: 'always',
   });
   return {query, queryKey};
 }

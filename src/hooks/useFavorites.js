@@ -13,6 +13,7 @@ export function useSavedEvents() {
   return usePagedQuery({
     queryKey: SAVED_EVENTS_KEY,
     fetchPage: fetchSavedEvents,
+    refetchOnMount: 'always',
   });
 }
 

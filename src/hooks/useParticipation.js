@@ -16,6 +16,7 @@ export function useJoinedEvents() {
     queryKey: ['events', 'joined'],
     fetchPage: options =>
       fetchJoinedEvents({includeWaitlisted: true, ...options}),
+    refetchOnMount: 'always',
   });
 }
 
