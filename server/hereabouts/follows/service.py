@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, literal, or_, select, update
+from sqlalchemy import delete, literal, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import UnauthorizedError
@@ -9,22 +9,9 @@ from hereabouts.follows.errors import OrganizerBlockedError, OrganizerNotFoundEr
 from hereabouts.follows.models import Follow
 from hereabouts.follows.schemas import FollowState, OrganizerSummary
 from hereabouts.media.user_summary import build_user_summary
-from hereabouts.users.models import Block, User, UserRole
+from hereabouts.users.models import IS_ACTIVE_USER, Block, User, UserRole
 from hereabouts.users.rating import compute_average_rating
-
-IS_ACTIVE = User.suspended_at.is_(None) & User.deletion_requested_at.is_(None)
-
-
-async def lock_users(session: AsyncSession, condition: ColumnElement[bool]) -> dict[UUID, User]:
-    """Lock the users that match `condition` in id order, and return them by id."""
-    users = await session.scalars(
-        select(User)
-        .where(condition)
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return {user.id: user for user in users}
+from hereabouts.users.service import lock_users
 
 
 async def lock_other_user(session: AsyncSession, user: User, other_id: UUID) -> User | None:
@@ -85,7 +72,7 @@ async def list_followed_organizers(
         session,
         select(User)
         .join(Follow, Follow.organizer_id == User.id)
-        .where(Follow.follower_id == user_id, IS_ACTIVE),
+        .where(Follow.follower_id == user_id, IS_ACTIVE_USER),
         page,
         sort_key=(Follow.created_at, Follow.organizer_id),
         descending=True,

@@ -5,7 +5,6 @@ from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import load_only
 
-from hereabouts.core.categories import CategoryId
 from hereabouts.core.pagination import Page, PagedQuery, PageRequest
 from hereabouts.core.time import convert_to_zone
 from hereabouts.events.errors import EventNotFoundError
@@ -17,7 +16,6 @@ from hereabouts.events.public_values import (
     has_unapproved_changes,
 )
 from hereabouts.events.service import lock_event
-from hereabouts.follows.service import IS_ACTIVE
 from hereabouts.media.posters import get_cover_key
 from hereabouts.media.sizes import MediaSize
 from hereabouts.media.urls import build_media_url
@@ -26,10 +24,12 @@ from hereabouts.moderation.models import ModerationAction, ModerationDecision, T
 from hereabouts.moderation.schemas import QueuedEvent, QueuedEventOrganizer
 from hereabouts.publishing import decisions
 from hereabouts.publishing.errors import VersionConflictError
-from hereabouts.users.models import User
+from hereabouts.users.models import IS_ACTIVE_USER, User
 
 # A generic plan uses the partial index only when the status is a literal in the SQL.
-IS_QUEUED = (Event.status == literal(EventStatus.SUBMITTED.value, literal_execute=True)) & IS_ACTIVE
+IS_QUEUED = (
+    Event.status == literal(EventStatus.SUBMITTED.value, literal_execute=True)
+) & IS_ACTIVE_USER
 SELECT_ORGANIZER_HISTORY = (
     select(
         User,
