@@ -20,8 +20,6 @@ const sharedColors = {
   scrimClear: 'rgba(13, 19, 37, 0)',
   scrimMedium: 'rgba(13, 19, 37, 0.72)',
   scrimStrong: 'rgba(13, 19, 37, 0.95)',
-  userPosition: '#1A7BFF',
-  userPositionHalo: 'rgba(26, 123, 255, 0.2)',
 };
 
 export const lightColors = {
@@ -99,9 +97,9 @@ export const brandColors = {
   },
 };
 
-export const fonts = {
+const fonts = {
   medium: 'Figtree-Medium',
-  semiBold: 'Figtree-SemiBold',
+
   bold: 'Figtree-Bold',
   extraBold: 'Figtree-ExtraBold',
 };

@@ -163,6 +163,17 @@ test('unregister cancels notifications and clears the badge', async () => {
   expect(notifee.setBadgeCount).toHaveBeenCalledWith(0);
 });
 
+test('unregister cancels reminders that were still being scheduled', async () => {
+  push.scheduleReminders([{...NOTIFICATION, timestamp: Date.now() + 60_000}]);
+
+  await push.unregister();
+
+  const [createOrder] =
+    notifee.createTriggerNotification.mock.invocationCallOrder;
+  const [cancelOrder] = notifee.cancelAllNotifications.mock.invocationCallOrder;
+  expect(createOrder).toBeLessThan(cancelOrder);
+});
+
 test('background fetch finishes when delivery fails', async () => {
   deliverPushes.mockRejectedValueOnce(new Error('Network Error'));
   const [, handleFetch] = getFirstCall(BackgroundFetch.configure);

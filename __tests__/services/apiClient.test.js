@@ -10,7 +10,7 @@ import {
 } from '../../src/services/apiClient';
 import {convertToApiError} from '../../src/services/ApiError';
 import {fetchCurrentUser} from '../../src/services/authService';
-import {clearTokens} from '../../src/services/tokenStore';
+import {clearTokens, saveTokens} from '../../src/services/tokenStore';
 import {startServer} from '../support/renderWithProviders';
 
 const EXPIRED_TOKENS = {accessToken: 'expired', refreshToken: 'first'};
@@ -91,6 +91,24 @@ test('a refresh that ends after sign-out stores nothing', async () => {
   await expect(fetchCurrentUser()).rejects.toMatchObject({status: 401});
 
   expect(device.tokens).toBeNull();
+});
+
+test.each([
+  ['a success', {displayName: 'Zoë'}],
+  ['a 401', createErrorResponse(401)],
+])('%s for the previous account is discarded', async (_, response) => {
+  const {server} = startExpiredSession(FRESH_TOKENS);
+  server.setResponses({
+    getCurrentUser: async () => {
+      await clearTokens();
+      await saveTokens({accessToken: 'other', refreshToken: 'other'});
+      return response;
+    },
+  });
+
+  await expect(fetchCurrentUser()).rejects.toMatchObject({code: 'signed_out'});
+
+  expect(server.getRequests('getCurrentUser')).toHaveLength(1);
 });
 
 test('a timeout has its own error code', () => {

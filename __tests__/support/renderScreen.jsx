@@ -1,3 +1,4 @@
+import {waitFor} from '@testing-library/react-native';
 import {navigationRef} from '../../src/navigation/navigationRef';
 import {RootNavigator} from '../../src/navigation/RootNavigator';
 import {renderWithProviders} from './renderWithProviders';
@@ -29,4 +30,8 @@ export function renderScreen(name, {params, ...options} = {}) {
 /** Returns the focused route as {name, params}. */
 export function getCurrentRoute() {
   return navigationRef.getCurrentRoute();
+}
+
+export function waitForRoute(name) {
+  return waitFor(() => expect(getCurrentRoute()?.name).toBe(name));
 }

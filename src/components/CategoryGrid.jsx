@@ -20,7 +20,7 @@ export function CategoryGrid({selectedIds, onPress, role = 'checkbox'}) {
             onPress={() => onPress(id)}
             style={[
               styles.tile,
-              {borderColor: isSelected ? colors.primary : colors.surface},
+              {borderColor: isSelected ? colors.primary : colors.border},
             ]}>
             <Image source={image} style={styles.image} />
             <Text

@@ -4,6 +4,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useEffectEvent,
   useMemo,
   useState,
 } from 'react';
@@ -32,20 +33,13 @@ export function AuthProvider({children}) {
   const isRestoringCache = useIsRestoring();
   const clearAccountPreferences = useClearAccountPreferences();
   const [, setNeedsOnboarding] = usePreference('needsOnboarding', false);
-  // Null until the keychain has been read.
+  // Null until the cache has been restored and the keychain has been read.
   const [hasSession, setHasSession] = useState(null);
 
   const {data: cachedUser} = useQuery({
     ...currentUserQueryOptions,
     enabled: hasSession === true,
   });
-
-  useEffect(() => {
-    getTokens().then(
-      tokens => setHasSession(tokens !== null),
-      () => setHasSession(false),
-    );
-  }, []);
 
   /** Resolves false when the user cancels the provider's dialog. */
   const signIn = useCallback(
@@ -80,10 +74,26 @@ export function AuthProvider({children}) {
   }, [platform, queryClient, clearAccountPreferences]);
 
   const signOut = useCallback(async () => {
-    // Signing out must work offline too; the unused tokens then expire.
-    await Promise.allSettled([revokeSession()]);
+    const tokens = await getTokens();
+    // Not awaited: signing out must work offline, where the tokens just expire.
+    Promise.allSettled([tokens && revokeSession(tokens.refreshToken)]);
     await clearSession();
   }, [clearSession]);
+
+  const restoreSession = useEffectEvent(tokens => {
+    // A background fetch can clear the tokens while the app is not mounted.
+    if (!tokens && queryClient.getQueryData(CURRENT_USER_KEY)) {
+      clearSession();
+    } else {
+      setHasSession(tokens !== null);
+    }
+  });
+
+  useEffect(() => {
+    if (!isRestoringCache) {
+      getTokens().then(restoreSession, () => setHasSession(false));
+    }
+  }, [isRestoringCache]);
 
   useEffect(
     () =>
@@ -100,7 +110,7 @@ export function AuthProvider({children}) {
     [user, hasSession, signIn, signOut, clearSession],
   );
 
-  if (hasSession === null || isRestoringCache) {
+  if (hasSession === null) {
     return null;
   }
   return <AuthContext value={value}>{children}</AuthContext>;

@@ -90,6 +90,8 @@ export const push = {
 
   async unregister() {
     pendingPress = null;
+    // A replacement in progress would schedule its reminders afterwards.
+    await Promise.allSettled([reminderUpdate]);
     await notifee.cancelAllNotifications();
     await notifee.setBadgeCount(0);
   },

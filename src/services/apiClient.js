@@ -1,8 +1,9 @@
 import axios from 'axios';
-import {convertToApiError} from './ApiError';
+import {ApiError, convertToApiError} from './ApiError';
 import {
   clearTokens,
   configureTokenStore,
+  getSessionId,
   getTokens,
   saveTokens,
 } from './tokenStore';
@@ -70,12 +71,28 @@ function buildAuthorization(tokens) {
   return `Bearer ${tokens.accessToken}`;
 }
 
+// A request that outlives its session must neither be retried with the next
+// account's token nor put its response into that account's cache.
+function assertCurrentSession({sessionId}) {
+  if (sessionId !== undefined && sessionId !== getSessionId()) {
+    const message = 'You were signed out before that finished.';
+    throw new ApiError({code: 'signed_out', message, status: 401});
+  }
+}
+
 async function attachAccessToken(config) {
   const tokens = config.isAnonymous ? null : await getTokens();
+  assertCurrentSession(config);
   if (tokens) {
+    config.sessionId = getSessionId();
     config.headers.set('Authorization', buildAuthorization(tokens));
   }
   return config;
+}
+
+function handleResponse(response) {
+  assertCurrentSession(response.config);
+  return response;
 }
 
 async function handleResponseError(error) {
@@ -97,4 +114,4 @@ async function handleResponseError(error) {
 }
 
 apiClient.interceptors.request.use(attachAccessToken);
-apiClient.interceptors.response.use(null, handleResponseError);
+apiClient.interceptors.response.use(handleResponse, handleResponseError);

@@ -1,6 +1,5 @@
 import {getDeviceTimeZone} from '../utils/time';
 import {apiClient} from './apiClient';
-import {getTokens} from './tokenStore';
 
 /** @returns {Promise<import('./apiTypes').SignInResponse>} */
 export async function createSession(provider, credential) {
@@ -12,8 +11,7 @@ export async function createSession(provider, credential) {
   return data;
 }
 
-export async function revokeSession() {
-  const {refreshToken} = await getTokens();
+export async function revokeSession(refreshToken) {
   await apiClient.post('/auth/sign-out', {refreshToken}, {isAnonymous: true});
 }
 

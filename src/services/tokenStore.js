@@ -1,5 +1,6 @@
 let storage = null;
 let tokensPromise = null;
+let sessionId = 0;
 
 export function configureTokenStore(tokenStorage) {
   storage = tokenStorage;
@@ -22,7 +23,13 @@ export async function saveTokens({accessToken, refreshToken}) {
   await storage.save(tokens);
 }
 
+/** Return a number that changes at each sign-out, but not at a token refresh. */
+export function getSessionId() {
+  return sessionId;
+}
+
 export async function clearTokens() {
+  sessionId += 1;
   tokensPromise = Promise.resolve(null);
   await storage.clear();
 }

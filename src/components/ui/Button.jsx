@@ -10,7 +10,7 @@ const VARIANTS = {
   secondary: {background: 'surfaceVariant', content: 'text'},
   accent: {background: 'accent', content: 'onAccent'},
   navy: {background: 'navy', content: 'white'},
-  surface: {background: 'surface', content: 'text'},
+
   danger: {background: 'liveBackground', content: 'white'},
   dangerSecondary: {background: 'surfaceVariant', content: 'dangerText'},
   text: {background: 'transparent', content: 'textSecondary'},

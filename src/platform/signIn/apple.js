@@ -70,6 +70,6 @@ export async function requestAppleCredential() {
   }
 }
 
-export function forgetAppleName() {
+export function clearAppleDisplayName() {
   return AsyncStorage.removeItem(DISPLAY_NAME_KEY);
 }

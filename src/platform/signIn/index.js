@@ -1,4 +1,4 @@
-import {forgetAppleName, requestAppleCredential} from './apple';
+import {clearAppleDisplayName, requestAppleCredential} from './apple';
 import {requestFacebookCredential, signOutOfFacebook} from './facebook';
 import {requestGoogleCredential, signOutOfGoogle} from './google';
 
@@ -17,7 +17,7 @@ export const signIn = {
     await Promise.allSettled([
       signOutOfGoogle(),
       signOutOfFacebook(),
-      forgetAppleName(),
+      clearAppleDisplayName(),
     ]);
   },
 };

@@ -1,0 +1,99 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {dehydrate, QueryClient} from '@tanstack/react-query';
+import {screen, waitFor} from '@testing-library/react-native';
+import {PENDING_RESPONSE} from '../../dev/server/createInMemoryServer';
+import {CURRENT_USER_KEY} from '../../src/services/queryClient';
+import {createPersistOptions} from '../../src/services/queryPersistence';
+import {pressControl} from '../support/pressControl';
+import {buildEvent, buildUser} from '../support/fixtures';
+import {renderScreen, waitForRoute} from '../support/renderScreen';
+
+async function signOut() {
+  await pressControl('Sign out');
+  await screen.findByText('Sign out?');
+  await pressControl('Sign out');
+  await waitForRoute('SignIn');
+}
+
+async function storeCachedUser(user) {
+  const queryClient = new QueryClient();
+  queryClient.setQueryData(CURRENT_USER_KEY, user);
+  const {persister, buster} = createPersistOptions();
+  const clientState = dehydrate(queryClient);
+  queryClient.clear();
+  await persister.persistClient({buster, timestamp: Date.now(), clientState});
+}
+
+async function loadPreferences() {
+  return JSON.parse(await AsyncStorage.getItem('preferences'));
+}
+
+test('signing out does not wait for the server', async () => {
+  const {server, device} = renderScreen('Profile', {
+    responses: {signOut: PENDING_RESPONSE},
+  });
+
+  await signOut();
+
+  expect(device.tokens).toBeNull();
+  expect(server.getRequests('signOut')).toMatchObject([
+    {body: {refreshToken: 'refresh-token'}},
+  ]);
+});
+
+test('the next account does not see the cached lists of the last', async () => {
+  const {server} = renderScreen('Favorites', {
+    responses: {listFavorites: {items: [buildEvent({title: 'Jazz'})]}},
+  });
+  await screen.findByText('Jazz');
+  await pressControl('Profile', 'tab');
+  await signOut();
+  server.setResponses({listFavorites: PENDING_RESPONSE});
+
+  await pressControl('Continue with Google');
+  await pressControl('Favorites', 'tab');
+
+  expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  expect(screen.queryByText('Jazz')).toBeNull();
+});
+
+test('a session that ended while the app was closed leaves no data', async () => {
+  await storeCachedUser(buildUser());
+
+  const {queryClient} = renderScreen('Profile', {
+    user: null,
+    preferences: {recentSearches: ['tacos']},
+  });
+
+  await waitForRoute('SignIn');
+  expect(queryClient.getQueryData(CURRENT_USER_KEY)).toBeUndefined();
+  expect(await loadPreferences()).not.toHaveProperty('recentSearches');
+});
+
+test.each([
+  ['Join', 'joinEvent'],
+  ['Add to favorites', 'addFavorite'],
+  ['Follow Riverside Collective', 'followOrganizer'],
+])('a guest’s "%s" resumes after sign-in', async (name, operationId) => {
+  const event = buildEvent();
+  const {server} = renderScreen('EventDetail', {
+    user: null,
+    params: {eventId: event.id},
+    events: [event],
+  });
+
+  await pressControl(name);
+  await pressControl('Continue with Google');
+
+  await waitForRoute('EventDetail');
+  await waitFor(() => expect(server.getRequests(operationId)).toHaveLength(1));
+});
+
+test('a guest’s navigation to a member screen resumes after sign-in', async () => {
+  renderScreen('Discover', {user: null});
+
+  await pressControl('Notifications');
+  await pressControl('Continue with Google');
+
+  expect(await screen.findByText('Nothing yet')).toBeOnTheScreen();
+});
