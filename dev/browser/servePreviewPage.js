@@ -7,7 +7,6 @@ const BUNDLE_PATH = '/dev/browser/index.bundle?platform=web&dev=true';
 
 const FONT_PATHS = [
   'src/assets/fonts/Figtree-Medium.ttf',
-  'src/assets/fonts/Figtree-SemiBold.ttf',
   'src/assets/fonts/Figtree-Bold.ttf',
   'src/assets/fonts/Figtree-ExtraBold.ttf',
   'node_modules/@react-native-vector-icons/ionicons/fonts/Ionicons.ttf',

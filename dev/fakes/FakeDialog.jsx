@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     borderTopColor: '#E1E6F0',
   },
   pressed: {backgroundColor: '#EBEFF7'},
-  actionLabel: {fontFamily: 'Figtree-SemiBold', fontSize: 16, color: '#1A56C4'},
+  actionLabel: {fontFamily: 'Figtree-Bold', fontSize: 16, color: '#1A56C4'},
 });
