@@ -22,7 +22,7 @@ module.exports = {
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/flash-list/jestSetup.js',
-    '<rootDir>/__tests__/support/mockNativeModules.js',
+    '<rootDir>/__tests__/support/mockLibraries.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpTests.js'],
   // The first test of a file also pays for transforming the screens it renders.

@@ -1,8 +1,19 @@
 import {clearAllMockStorages} from '@react-native-async-storage/async-storage/jest';
-import {configure} from '@testing-library/react-native';
+import {notifyManager} from '@tanstack/react-query';
+import {act, configure} from '@testing-library/react-native';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} from 'react-native-reanimated';
 
 configure({asyncUtilTimeout: 5000});
 
-afterEach(() => {
+// React Query notifies components from a timer, which is outside any act().
+notifyManager.setNotifyFunction(notify => act(notify));
+
+// The bottom sheet library causes a warning on every render.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
+
+beforeEach(() => {
   clearAllMockStorages();
 });

@@ -12,7 +12,7 @@ from hereabouts.events.public_values import (
     get_public_values,
     has_unapproved_changes,
 )
-from hereabouts.media.posters import get_default_poster_key
+from hereabouts.media.posters import get_cover_key
 from hereabouts.media.sizes import MediaSize
 from hereabouts.media.urls import build_media_url, build_optional_media_url
 from hereabouts.public_pages.formatting import format_date_range, format_time_range
@@ -63,7 +63,7 @@ def build_event_view(event: Event) -> EventPageView:
     values = get_public_values(event)
     local_start = convert_to_zone(values.start_at, values.time_zone)
     local_end = convert_to_zone(values.end_at, values.time_zone)
-    cover_key = next(iter(event.image_keys), get_default_poster_key(str(event.category_id)))
+    cover_key = get_cover_key(next(iter(event.image_keys), None), event.category_id)
     return EventPageView(
         id=event.id,
         phase=get_event_phase(event),

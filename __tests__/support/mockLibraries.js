@@ -15,3 +15,12 @@ jest.mock(
   'react-native-sse',
   () => require('./FakeEventSource').FakeEventSource,
 );
+
+// A throttled write of one test's cache would land in the next test's storage.
+jest.mock('@tanstack/query-async-storage-persister', () => {
+  const library = jest.requireActual('@tanstack/query-async-storage-persister');
+  return {
+    createAsyncStoragePersister: options =>
+      library.createAsyncStoragePersister({...options, throttleTime: 0}),
+  };
+});
