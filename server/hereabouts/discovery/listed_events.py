@@ -7,7 +7,6 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Double,
-    FromClause,
     Integer,
     Subquery,
     Text,
@@ -107,20 +106,20 @@ def scan_grid(
     )
 
 
-def filter_events(event_ids: FromClause, *conditions: ColumnElement[bool]) -> cards.AnySelect:
-    """Look up each of the few `event_ids` and test `conditions` on it.
+def filter_events(candidates: Subquery, *conditions: ColumnElement[bool]) -> cards.AnySelect:
+    """Look up each of `candidates`, whose last column is the event id, and test `conditions`.
 
     With a plain join, the planner can start from `conditions` and read a whole city instead.
     """
-    (event_id,) = event_ids.c
+    *_, event_id = candidates.c
     match = (
-        select(Event.start_at, Event.id)
+        select(Event.id)
         .where(Event.id == event_id, *conditions)
-        .correlate(event_ids)
+        .correlate(candidates)
         .limit(1)
         .lateral()
     )
-    return select(match).join_from(event_ids, match, true())
+    return select(candidates).join_from(candidates, match, true())
 
 
 def build_filter_parameters(

@@ -49,18 +49,24 @@ MATCHES_ALL_WORDS = build_match(Event.search_vector.concat(User.search_vector), 
 LOCAL_VECTOR = func.add_cell_lexeme(Event.search_vector, Event.grid_cell)
 LOCAL_QUERY = build_prefix_query("&").op("&&")(cast(bindparam("cell_query", type_=Text), TSQUERY))
 # An event matches by its own text alone, or with at least one word from its organizer's name.
-MATCHING_IDS = union(
-    select(Event.id).where(Event.is_listed, LOCAL_VECTOR.bool_op("@@")(LOCAL_QUERY)),
-    select(Event.id)
-    .join(User)
-    .where(
-        Event.is_listed,
-        # The literal lets a prepared statement use the partial index of organizers.
-        User.role == literal_column("'organizer'"),
-        build_match(User.search_vector, "|"),
-        MATCHES_ALL_WORDS,
-    ),
-).subquery()
+TEXT_MATCHES = (
+    union(
+        select(Event.start_at, Event.id).where(
+            Event.is_listed, LOCAL_VECTOR.bool_op("@@")(LOCAL_QUERY)
+        ),
+        select(Event.start_at, Event.id)
+        .join(User)
+        .where(
+            Event.is_listed,
+            # The literal lets a prepared statement use the partial index of organizers.
+            User.role == literal_column("'organizer'"),
+            build_match(User.search_vector, "|"),
+            MATCHES_ALL_WORDS,
+        ),
+    )
+    .order_by("start_at", "id")
+    .subquery()
+)
 
 
 @cache
@@ -83,7 +89,7 @@ def select_matches_from_feed(exclude_interacted: bool) -> cards.AnySelect:
 @cache
 def select_matches_from_indexes(exclude_interacted: bool) -> cards.AnySelect:
     conditions = listed_events.list_nearby_conditions(exclude_interacted)
-    matches = listed_events.filter_events(MATCHING_IDS, *conditions, listed_events.IS_AFTER_CURSOR)
+    matches = listed_events.filter_events(TEXT_MATCHES, *conditions, listed_events.IS_AFTER_CURSOR)
     page = matches.order_by(*matches.selected_columns).limit(cards.ROW_LIMIT)
     return listed_events.select_nearby_cards(page.subquery())
 
