@@ -13,6 +13,8 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver.js',
+  // Metro reads this package's source. Its CommonJS build has broken worklets.
+  moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
   roots: ['<rootDir>/__tests__', '<rootDir>/dev', '<rootDir>/src'],
   testMatch: ['<rootDir>/__tests__/**/*.test.{js,jsx}'],
   transform: {'\\.(jsx|mjs)$': 'babel-jest'},
