@@ -72,5 +72,5 @@ def add_draw_notice(context: SeedContext, draw: Draw) -> None:
         title, body = "You won!", f"“{draw.prize}” is yours. Open it to see your code."
     else:
         title, body = "Not this time", f"Entry {draw.winning_number} won “{draw.prize}”."
-    notice = Notice(context.participant.id, Type.DRAW_RESULT, Target.MY_ENTRIES, draw.id)
+    notice = Notice(context.participant.id, Type.DRAW_RESULT, Target.MY_ENTRIES, draw.event_id)
     add_notice(context, notice, title, body, draw.resolved_at)

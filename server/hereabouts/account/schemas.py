@@ -6,14 +6,13 @@ from pydantic import AfterValidator, Field
 
 from hereabouts.auth.schemas import TokenPair
 from hereabouts.core.categories import CategoryId
-from hereabouts.core.schemas import Schema, Text
+from hereabouts.core.schemas import Schema, Text, collapse_whitespace
 from hereabouts.users.models import AuthProvider, UserRole
 from hereabouts.users.schemas import (
     MAX_DISPLAY_NAME_LENGTH,
     SocialLink,
     SocialLinkInput,
     SocialLinkKind,
-    collapse_whitespace,
 )
 
 MAX_BIO_LENGTH = 300

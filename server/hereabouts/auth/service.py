@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.auth.errors import AccountSuspendedError
 from hereabouts.auth.providers.identity import VerifiedIdentity
-from hereabouts.core.schemas import get_time_zone_names
+from hereabouts.core.schemas import collapse_whitespace, get_time_zone_names
 from hereabouts.users.models import AuthProvider, User
-from hereabouts.users.schemas import MAX_DISPLAY_NAME_LENGTH, collapse_whitespace
+from hereabouts.users.schemas import MAX_DISPLAY_NAME_LENGTH
 
 DEFAULT_DISPLAY_NAME = "New member"
 

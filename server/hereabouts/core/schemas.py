@@ -30,6 +30,10 @@ def get_time_zone_names() -> set[str]:
     return available_timezones() - {"localtime", "Factory"}
 
 
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
+
+
 def validate_time_zone(name: str) -> str:
     if name not in get_time_zone_names():
         raise ValueError("Choose a time zone such as America/Chicago.")
@@ -44,6 +48,8 @@ def validate_year(value: datetime) -> datetime:
 
 # Length limits, as in Annotated[Text, Field(max_length=80)], count code points after trimming.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PATTERN)]
+# Pasted text brings line breaks, which would break a card's layout.
+SINGLE_LINE = AfterValidator(collapse_whitespace)
 TimeZoneName = Annotated[Text, AfterValidator(validate_time_zone)]
 # JSON Schema's date-time format requires an offset, which a wall-clock time does not have.
 BoundedDateTime = Annotated[

@@ -17,7 +17,7 @@ from hereabouts.follows.models import Follow
 from hereabouts.media.posters import get_cover_key
 from hereabouts.media.sizes import MediaSize
 from hereabouts.media.urls import build_media_url, build_optional_media_url
-from hereabouts.reviews.eligibility import is_reviewable
+from hereabouts.reviews.eligibility import build_is_reviewable
 from hereabouts.users.models import User, UserRole
 
 MAX_ANNOUNCEMENT_COUNT = 30
@@ -35,7 +35,7 @@ SELECT_DETAIL = (
         EventCounters.waitlist_count,
         User.follower_count,
         IS_FOLLOWING.label("is_following"),
-        is_reviewable(cards.USER_ID, cards.NOW).label("can_review"),
+        build_is_reviewable(cards.USER_ID, cards.NOW).label("can_review"),
         Draw,
         MY_ENTRY_COUNT.scalar_subquery().label("my_entry_count"),
     )

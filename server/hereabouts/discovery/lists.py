@@ -28,8 +28,8 @@ from hereabouts.events.models import Event, EventStatus
 from hereabouts.events.public_values import PUBLIC_END_AT, PUBLIC_START_AT
 from hereabouts.participations.models import WaitlistEntry
 from hereabouts.participations.reminders import list_reminder_times
-from hereabouts.reviews.eligibility import is_reviewable
-from hereabouts.users.models import User
+from hereabouts.reviews.eligibility import build_is_reviewable
+from hereabouts.users.models import IS_ACTIVE_USER, User
 
 HAS_ENDED = PUBLIC_END_AT <= cards.NOW
 START_SECONDS = cast(extract("epoch", PUBLIC_START_AT), Double)
@@ -77,7 +77,10 @@ WAITLISTED_IDS = (
 SELECT_SAVED = select_upcoming_first(cards.SAVED_IDS, cards.IS_NOT_BLOCKED)
 # A blocked organizer's event stays in this list while the user holds a seat, so they can leave.
 SELECT_JOINED = select_upcoming_first(union_all(cards.JOINED_IDS, WAITLISTED_IDS)).add_columns(
-    is_reviewable(cards.USER_ID, cards.NOW).label("can_review")
+    build_is_reviewable(cards.USER_ID, cards.NOW).label("can_review"),
+    (cards.IS_JOINED & (Event.status != EventStatus.CANCELLED) & IS_ACTIVE_USER).label(
+        "has_reminders"
+    ),
 )
 SELECT_ORGANIZER_EVENTS = cards.select_cards(
     listed_events.select_first_events(
@@ -109,9 +112,7 @@ async def list_joined_events(
     parameters = build_list_parameters(user, page) | {"include_waitlisted": include_waitlisted}
     rows = await cards.fetch_rows(session, SELECT_JOINED, parameters)
     for row in rows:
-        is_reminded = (
-            user.notify_reminders and row["is_joined"] and row["status"] != EventStatus.CANCELLED
-        )
+        is_reminded = user.notify_reminders and row["has_reminders"]
         reminder_times = list_reminder_times(row["start_at"], get_current_time())
         row["reminder_times"] = reminder_times if is_reminded else []
     return cards.build_card_page(Page[JoinedEventCard], rows, page.limit)

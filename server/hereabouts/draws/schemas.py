@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from hereabouts.core.schemas import BoundedDateTime, Schema, Text
+from hereabouts.core.schemas import SINGLE_LINE, BoundedDateTime, Schema, Text
 from hereabouts.draws.models import DrawCancelReason, DrawStatus
 
 MAX_ENTRY_COST = 1000
@@ -15,7 +15,7 @@ EntryCount = Annotated[int, Field(ge=1, le=MAX_ENTRIES_PER_USER)]
 
 
 class DrawTerms(Schema):
-    prize: Annotated[Text, Field(min_length=3, max_length=80)]
+    prize: Annotated[Text, Field(min_length=3, max_length=80), SINGLE_LINE]
     prize_image: Annotated[Text, Field(max_length=2000)] | None = None
     entry_cost: EntryCost
     max_entries_per_user: EntryCount

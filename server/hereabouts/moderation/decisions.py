@@ -47,7 +47,7 @@ async def execute_decision(session: AsyncSession, decision: ModerationDecision) 
         raise errors.ActionUnavailableError
     session.add(decision)
     target = await load_target(session, get_target_key(decision))
-    await notify_author(session, decision, target.content.title if target else "")
+    await notify_author(session, decision, target.content if target else None)
 
 
 async def resolve_target_reports(session: AsyncSession, report: Report) -> None:

@@ -3,6 +3,7 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.moderation.models import ModerationAction, ModerationDecision
+from hereabouts.moderation.schemas import TargetContent
 from hereabouts.notifications.mail import MailTemplate, queue_mail
 from hereabouts.notifications.models import NotificationTarget, NotificationType
 from hereabouts.notifications.service import NotificationContent, create_notifications
@@ -41,17 +42,21 @@ NOTICE_TEMPLATES = {
 
 
 async def notify_author(
-    session: AsyncSession, decision: ModerationDecision, target_title: str
+    session: AsyncSession, decision: ModerationDecision, target: TargetContent | None
 ) -> None:
     title, body_template = NOTICE_TEMPLATES[decision.action]
     body = body_template.format(
-        target_type=decision.target_type, title=target_title, reason=decision.reason
+        target_type=decision.target_type,
+        title=target.title if target else "",
+        reason=decision.reason,
     )
     content = NotificationContent(
         type=NotificationType.MODERATION,
         target=NotificationTarget.NOTIFICATIONS,
         title=title,
         body=body,
+        # Lets the purge of the event's organizer find this notice, which quotes the event.
+        ref_id=target.event_id if target else None,
     )
     await create_notifications(session, [decision.target_user_id], content)
     if decision.action != ModerationAction.DISMISS_REPORT:

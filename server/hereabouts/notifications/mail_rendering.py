@@ -1,6 +1,7 @@
 from fastapi_mail import MessageSchema, MessageType, MultipartSubtypeEnum
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
+from hereabouts.core.schemas import collapse_whitespace
 from hereabouts.core.settings import Settings
 from hereabouts.notifications.models import OutboxMail
 
@@ -17,7 +18,7 @@ def render_mail(mail: OutboxMail, settings: Settings) -> MessageSchema:
     template = templates.get_template(f"{mail.template_name}.txt")
     rendered = template.make_module(mail.context | {"contact_email": settings.operator_email})
     # A line break in a user's text must not start another header.
-    subject = " ".join(vars(rendered)["subject"].split())
+    subject = collapse_whitespace(vars(rendered)["subject"])
     text = str(rendered).strip()
     html = templates.get_template("layout.html").render(
         subject=subject, paragraphs=text.split("\n\n")

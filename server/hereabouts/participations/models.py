@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hereabouts.core.models import Base, CreationTime
+from hereabouts.core.models import Base, CreationTime, Flag
 
 
 class ParticipationStatus(StrEnum):
@@ -24,6 +24,8 @@ class Participation(Base):
     status: Mapped[ParticipationStatus] = mapped_column(default=ParticipationStatus.JOINED)
     joined_at: Mapped[CreationTime]
     checked_in_at: Mapped[datetime | None]
+    # Keeps an author from undoing a moderator's decision by deleting and rewriting the review.
+    has_deleted_hidden_review: Mapped[Flag]
 
 
 class WaitlistEntry(Base):

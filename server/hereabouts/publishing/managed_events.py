@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hereabouts.core.pagination import Page, PagedQuery, PageRequest
 from hereabouts.core.time import convert_to_zone, get_current_time
 from hereabouts.draws.models import Draw
+from hereabouts.draws.status import get_draw_status
 from hereabouts.events.models import Event, EventCounters, EventStatus
 from hereabouts.events.ownership import HAS_ENDED, START_ORDER, build_counter_column
 from hereabouts.events.service import build_share_url
@@ -72,6 +73,11 @@ def build_summary_values(row: Row[*tuple[Any, ...]]) -> dict[str, Any]:
     }
 
 
+def build_draw_summary(draw: Draw) -> ManagedDrawSummary:
+    status = get_draw_status(draw.status, draw.closes_at, get_current_time())
+    return ManagedDrawSummary(id=draw.id, status=status)
+
+
 async def load_managed_event(session: AsyncSession, event: Event) -> ManagedEvent:
     result = await session.execute(
         SELECT_MANAGED_EVENT, {"event_id": event.id, "now": get_current_time()}
@@ -84,7 +90,7 @@ async def load_managed_event(session: AsyncSession, event: Event) -> ManagedEven
         image_thumbnail_urls=[build_media_url(key, MediaSize.THUMBNAIL) for key in row.image_keys],
         cover_url=build_media_url(get_cover_key(row.image_key, row.category_id), MediaSize.CARD),
         share_url=build_share_url(event.id),
-        draw=row.Draw and ManagedDrawSummary.model_validate(row.Draw),
+        draw=row.Draw and build_draw_summary(row.Draw),
     )
 
 

@@ -13,6 +13,7 @@ from hereabouts.notifications.service import NotificationContent, create_notific
 from hereabouts.participations.models import Participation
 from hereabouts.participations.queries import select_joined_user_ids
 from hereabouts.publishing.notices import format_start_and_venue
+from hereabouts.users.models import IS_ACTIVE_USER, User
 
 # Covers an outage of the worker. A reminder any later than this would misstate the time left.
 MAX_DELAY = timedelta(minutes=30)
@@ -26,7 +27,10 @@ async def create_due_reminders(session: AsyncSession, lead_time: timedelta) -> N
         Event.approved_start_at.between(*window)
     )
     events = await session.scalars(
-        select(Event).join(EventCounters).where(is_due, EventCounters.join_count > 0)
+        select(Event)
+        .join(EventCounters)
+        .join(User)
+        .where(is_due, EventCounters.join_count > 0, IS_ACTIVE_USER)
     )
     hour_count = lead_time // timedelta(hours=1)
     for event in events.all():

@@ -3,10 +3,11 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from hereabouts.core.categories import CategoryId
 from hereabouts.core.schemas import (
+    SINGLE_LINE,
     BoundedDateTime,
     Latitude,
     Longitude,
@@ -22,12 +23,6 @@ MAX_IMAGE_COUNT = 5
 MAX_CAPACITY = 1_000_000
 
 
-def collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())
-
-
-# Pasted text brings line breaks, which would break a card's layout and a mail's subject.
-SINGLE_LINE = AfterValidator(collapse_whitespace)
 EventVersion = Annotated[int, Field(ge=1, lt=2**31)]
 
 

@@ -9,7 +9,7 @@ from hereabouts.core.time import convert_to_zone, get_current_time
 from hereabouts.events.models import Event
 from hereabouts.events.public_values import PUBLIC_START_AT, PUBLIC_TIME_ZONE, PUBLIC_TITLE
 from hereabouts.media.user_summary import build_user_summary
-from hereabouts.reviews.eligibility import is_reviewable
+from hereabouts.reviews.eligibility import build_is_reviewable
 from hereabouts.reviews.models import Review
 from hereabouts.reviews.schemas import OwnReviews, ReviewableEvent, ReviewResponse
 from hereabouts.users.models import Block, User
@@ -72,7 +72,7 @@ async def get_own_reviews(session: AsyncSession, user: User, organizer_id: UUID)
     )
     event_rows = await session.execute(
         select(Event.id, PUBLIC_TITLE, PUBLIC_START_AT, PUBLIC_TIME_ZONE)
-        .where(Event.organizer_id == organizer_id, is_reviewable(user.id, get_current_time()))
+        .where(Event.organizer_id == organizer_id, build_is_reviewable(user.id, get_current_time()))
         .order_by(PUBLIC_START_AT.desc())
         .limit(MAX_PAGE_SIZE)
     )

@@ -2,14 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.time import get_current_time
 from hereabouts.events.errors import OwnEventError
 from hereabouts.events.models import Event
 from hereabouts.events.service import get_visible_event
-from hereabouts.reviews.eligibility import is_reviewable
+from hereabouts.participations.models import Participation
+from hereabouts.reviews.eligibility import build_has_reviewed, build_is_reviewable
 from hereabouts.reviews.errors import AlreadyReviewedError, NotAttendedError, ReviewNotFoundError
 from hereabouts.reviews.models import Review
 from hereabouts.reviews.schemas import ReviewInput, ReviewUpdate
@@ -58,13 +59,15 @@ async def create_review(
         raise OwnEventError
     organizer = await lock_user(session, event.organizer_id)
     now = get_current_time()
-    if await session.scalar(
-        select(exists().where(Review.author_id == author.id, Review.event_id == event_id))
-    ):
+    result = await session.execute(
+        select(build_has_reviewed(author.id), build_is_reviewable(author.id, now)).where(
+            Event.id == event_id
+        )
+    )
+    has_reviewed, is_reviewable = result.one()
+    if has_reviewed:
         raise AlreadyReviewedError
-    if not await session.scalar(
-        select(Event.id).where(Event.id == event_id, is_reviewable(author.id, now))
-    ):
+    if not is_reviewable:
         raise NotAttendedError
 
     review = Review(
@@ -100,6 +103,9 @@ async def delete_review(session: AsyncSession, author: User, review_id: UUID) ->
     review, organizer = await lock_own_review(session, author, review_id)
     subtract_from_totals(organizer, review)
     await session.delete(review)
+    if review.hidden:
+        participation = await session.get_one(Participation, (author.id, review.event_id))
+        participation.has_deleted_hidden_review = True
 
 
 async def set_review_hidden(session: AsyncSession, review_id: UUID, hidden: bool) -> bool:

@@ -38,7 +38,3 @@ def normalize_https_url(text: str) -> str:
 class SocialLinkInput(Schema):
     kind: SocialLinkKind
     url: Annotated[Text, Field(max_length=MAX_LINK_LENGTH), AfterValidator(normalize_https_url)]
-
-
-def collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())

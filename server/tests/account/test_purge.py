@@ -197,3 +197,28 @@ async def test_export_withholds_the_seed_of_an_organizers_draw(user, organizer_a
 
     assert draw["prize"] == MARKER
     assert not {"seed", "redemptionCode"} & draw.keys()
+
+
+async def test_moderation_notice_that_names_the_organizers_event_is_deleted(
+    session,
+    user,
+    other_user,
+    call_api,
+    create_event_in,
+    create_participation,
+    post_review,
+    create_report,
+    create_moderator,
+    delete_account,
+    run_purge,
+):
+    event = await create_event_in(-24, organizer=user, title=MARKER)
+    await create_participation(other_user, event)
+    report = await create_report("review", (await post_review(other_user, event)).json()["id"])
+    route = f"POST /moderation/reports/{report.id}/decision"
+    await call_api(await create_moderator(), route, action="hide_review", reason="Spam")
+
+    await delete_account(user)
+    await run_purge()
+
+    assert await find_tables_containing(session, MARKER) == set()

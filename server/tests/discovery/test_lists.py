@@ -144,3 +144,14 @@ async def test_organizer_list_has_upcoming_published_events(
     await create_event_in(4)
 
     assert await list_titles(client, f"/organizers/{organizer.id}/events", limit=1) == ["3", "9"]
+
+
+async def test_suspended_organizers_event_has_no_reminder_times(
+    list_joined, add_to_lists, create_event_in, create_organizer
+):
+    organizer = await create_organizer(suspended_at=get_current_time())
+    await add_to_lists(await create_event_in(30, organizer=organizer, is_listed=False))
+
+    (item,) = await list_joined()
+
+    assert item["reminderTimes"] == []

@@ -152,3 +152,7 @@ async def test_draw_shows_the_approved_event_title_during_a_review(
     draw = await create_draw(await create_edited_event({"title": "Unreviewed title"}))
 
     assert (await get_draw(draw))["eventTitle"] == "Jazz on the river"
+
+
+async def test_pasted_prize_becomes_one_line(event, put_draw):
+    assert (await put_draw(event, prize="Dinner\r\nfor two")).json()["prize"] == "Dinner for two"

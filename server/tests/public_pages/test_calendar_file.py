@@ -1,4 +1,4 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import icalendar
 import pytest
@@ -61,3 +61,17 @@ async def test_incomplete_draft_is_not_found_for_its_organizer(
     response = await client.get(f"/events/{event.id}/calendar.ics", headers=authorize(organizer))
 
     assert response.status_code == 404
+
+
+async def test_moved_event_keeps_its_uid_and_raises_its_sequence(
+    client, organizer, create_event, patch_event, decide_event
+):
+    event = await create_event(organizer)
+    first_entry = await fetch_entry(client, event)
+    await patch_event(event.id, startAt=(event.start_at + timedelta(hours=1)).isoformat())
+    await decide_event(event.id)
+
+    second_entry = await fetch_entry(client, event)
+
+    assert second_entry["uid"] == first_entry["uid"]
+    assert second_entry["sequence"] > first_entry["sequence"]

@@ -45,3 +45,12 @@ async def test_statement_count_does_not_depend_on_page_size(
         statement_counts.append(len(statements))
 
     assert statement_counts == [2, 2]
+
+
+async def test_draw_past_its_closing_time_is_closed(
+    organizer, create_event, create_draw, expire_draw, get_managed_event
+):
+    event = await create_event(organizer)
+    await expire_draw(await create_draw(event))
+
+    assert (await get_managed_event(event.id))["draw"]["status"] == "closed"

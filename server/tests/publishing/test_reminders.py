@@ -81,3 +81,13 @@ async def test_rescheduled_event_reminds_again(event, patch_event, decide_event,
     titles = await run_reminders(new_start, 24)
 
     assert titles.count("In 24 hours: Jazz on the river") == 2
+
+
+async def test_suspended_organizers_event_in_review_gives_no_reminder(
+    organizer, event, patch_event, save_rows, run_reminders
+):
+    await patch_event(event.id, title="Unapproved")
+    organizer.suspended_at = get_current_time()
+    await save_rows(organizer)
+
+    assert await run_reminders(event.start_at, 24) == []

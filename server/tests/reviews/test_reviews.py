@@ -173,3 +173,26 @@ async def test_list_takes_one_statement(app, organizer, create_review, list_revi
         await list_reviews(organizer)
 
     assert len(statements) == 1
+
+
+async def test_deleting_a_hidden_review_does_not_allow_a_new_one(
+    client, authorize, author, hidden_review, request_review
+):
+    await request_review("DELETE", author, hidden_review)
+
+    path = f"/events/{hidden_review['eventId']}/reviews"
+    response = await client.post(path, json={"rating": 1}, headers=authorize(author))
+
+    assert response.json()["code"] == "already_reviewed"
+
+
+async def test_deleting_a_visible_review_allows_a_new_one(
+    client, authorize, organizer, author, create_review, request_review
+):
+    review = await create_review(organizer, author)
+    await request_review("DELETE", author, review)
+
+    path = f"/events/{review['eventId']}/reviews"
+    response = await client.post(path, json={"rating": 1}, headers=authorize(author))
+
+    assert response.status_code == 201

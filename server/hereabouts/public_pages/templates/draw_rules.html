@@ -15,5 +15,5 @@
 <h2>Collecting the prize</h2>
 <p>The winner gets a private code and the organizer’s instructions in the app, and by email if we have an address. The organizer sees the winner’s name. Other entrants see only the winning number. The winner is responsible for any tax on the prize.</p>
 <h2>Refunds and void entries</h2>
-<p>All coins are refunded if the draw or its event is cancelled before the result, or if the event isn’t published at the closing time. Open entries are void if their account is suspended or deleted before the close.</p>
+<p>All coins are refunded if a moderator cancels the draw before the result, or if its event is cancelled or isn’t published at the closing time. Open entries are void if their account is suspended or deleted before the close.</p>
 {% endblock %}
