@@ -33,7 +33,6 @@ from hereabouts.follows.router import router as follows_router
 from hereabouts.media.router import router as media_router
 from hereabouts.moderation.router import router as moderation_router
 from hereabouts.notifications.router import router as notifications_router
-from hereabouts.organizers.profile_router import router as organizer_profile_router
 from hereabouts.organizers.router import router as organizers_router
 from hereabouts.participations.router import router as participations_router
 from hereabouts.public_pages.router import router as public_pages_router
@@ -55,7 +54,6 @@ ROUTERS = (
     media_router,
     moderation_router,
     notifications_router,
-    organizer_profile_router,
     organizers_router,
     participations_router,
     public_pages_router,

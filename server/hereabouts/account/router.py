@@ -22,9 +22,9 @@ async def get_current_user(user: CurrentUser) -> UserAccount:
 
 @router.patch("/me")
 async def update_current_user(
-    changes: UserUpdate, session: DatabaseSession, user: CurrentUser
+    body: UserUpdate, session: DatabaseSession, user: CurrentUser
 ) -> UserAccount:
-    user = await profile.update_profile(session, user.id, changes)
+    user = await profile.update_profile(session, user.id, body)
     await session.commit()
     return profile.build_user_account(user)
 

@@ -1,8 +1,7 @@
 """The user's challenge day, which runs until the local midnight that was due when it started."""
 
 from dataclasses import asdict
-from datetime import UTC, date, datetime, time, timedelta
-from zoneinfo import ZoneInfo
+from datetime import UTC, date, timedelta
 
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
@@ -10,10 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.challenges.models import Challenge, ChallengeDay, CountedAction
 from hereabouts.challenges.templates import get_templates
-from hereabouts.core.time import convert_to_zone, get_current_time
+from hereabouts.core.time import build_local_time, get_current_time, get_local_date
 from hereabouts.users.models import User
-
-ONE_DAY = timedelta(days=1)
 
 
 async def ensure_current_day(session: AsyncSession, user: User) -> ChallengeDay:
@@ -23,11 +20,11 @@ async def ensure_current_day(session: AsyncSession, user: User) -> ChallengeDay:
     if day and now < day.ends_at:
         return day
 
-    active_date = convert_to_zone(now, user.time_zone).date()
+    active_date = get_local_date(user.time_zone)
     if day:
         # After a move west, the local date can still be that of the day that has ended.
-        active_date = max(active_date, day.active_date + ONE_DAY)
-    midnight = datetime.combine(active_date + ONE_DAY, time.min, ZoneInfo(user.time_zone))
+        active_date = max(active_date, day.active_date + timedelta(days=1))
+    midnight = build_local_time(active_date, user.time_zone, day_offset=1)
     values = {"active_date": active_date, "ends_at": midnight.astimezone(UTC)}
     await session.execute(
         insert(ChallengeDay)

@@ -1,18 +1,12 @@
-from uuid import UUID
-
 from fastapi import APIRouter
 
 from hereabouts.auth.dependencies import CurrentUser
 from hereabouts.challenges import errors, service
-from hereabouts.challenges.models import ChallengeAction
 from hereabouts.challenges.schemas import AppOpen, ChallengeList
 from hereabouts.coins.schemas import CoinCredit
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import declare_errors
-from hereabouts.users.service import lock_user
-
-# About 1 km, which is enough for a feed and too coarse to locate a home.
-STORED_POSITION_DECIMALS = 2
+from hereabouts.core.path import PathId
 
 router = APIRouter(tags=["Coins"])
 
@@ -34,8 +28,10 @@ async def list_challenges(session: DatabaseSession, user: CurrentUser) -> Challe
         errors.ChallengeNotActiveError,
     ),
 )
-async def claim_challenge(session: DatabaseSession, user: CurrentUser, id: UUID) -> CoinCredit:
-    amount = await service.claim_challenge(session, user, id)
+async def claim_challenge(
+    challenge_id: PathId, session: DatabaseSession, user: CurrentUser
+) -> CoinCredit:
+    amount = await service.claim_challenge(session, user, challenge_id)
     await session.commit()
     return CoinCredit(amount=amount, coin_balance=user.coin_balance)
 
@@ -43,12 +39,7 @@ async def claim_challenge(session: DatabaseSession, user: CurrentUser, id: UUID)
 @router.post("/me/app-opens", status_code=204)
 async def record_app_open(session: DatabaseSession, user: CurrentUser, body: AppOpen) -> None:
     """Store the device's zone and approximate position, and count the open for a challenge."""
-    await lock_user(session, user.id)
-    user.time_zone = body.time_zone
-    if body.lat is not None and body.lng is not None:
-        user.last_lat = round(body.lat, STORED_POSITION_DECIMALS)
-        user.last_lng = round(body.lng, STORED_POSITION_DECIMALS)
-    await service.record_action(session, user, ChallengeAction.OPEN_APP)
+    await service.record_app_open(session, user, body)
     await session.commit()
 
 

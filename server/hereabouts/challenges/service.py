@@ -13,13 +13,15 @@ from hereabouts.challenges.models import (
     ChallengeProgress,
     CountedAction,
 )
-from hereabouts.challenges.schemas import ChallengeList, ChallengeResponse, RewardTask
+from hereabouts.challenges.schemas import AppOpen, ChallengeList, ChallengeResponse, RewardTask
 from hereabouts.coins import service as coins
 from hereabouts.coins.models import CoinReason
 from hereabouts.core.time import get_current_time
 from hereabouts.users.models import User
 from hereabouts.users.service import lock_user
 
+# About 1 km, which is enough for a feed and too coarse to locate a home.
+STORED_POSITION_DECIMALS = 2
 ONCE_PER_EVENT_ACTIONS = frozenset({ChallengeAction.FAVORITE, ChallengeAction.JOIN})
 
 SELECT_CHALLENGES_WITH_PROGRESS = (
@@ -73,6 +75,15 @@ async def record_action(
             index_elements=["user_id", "challenge_id"], set_={"count": ChallengeProgress.count + 1}
         )
     )
+
+
+async def record_app_open(session: AsyncSession, user: User, app_open: AppOpen) -> None:
+    await lock_user(session, user.id)
+    user.time_zone = app_open.time_zone
+    if app_open.lat is not None and app_open.lng is not None:
+        user.last_lat = round(app_open.lat, STORED_POSITION_DECIMALS)
+        user.last_lng = round(app_open.lng, STORED_POSITION_DECIMALS)
+    await record_action(session, user, ChallengeAction.OPEN_APP)
 
 
 async def list_challenges(session: AsyncSession, user: User) -> ChallengeList:

@@ -20,10 +20,11 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.coins.errors import InsufficientBalanceError
 from hereabouts.coins.models import CoinReason, CoinTransaction
-from hereabouts.core.errors import ConflictError, UnauthorizedError
+from hereabouts.core.errors import UnauthorizedError
 from hereabouts.core.time import get_current_time
-from hereabouts.users.models import User
+from hereabouts.users.models import IS_ACTIVE_USER, User
 from hereabouts.users.service import lock_user
 
 PROFILE_REWARD = 50
@@ -60,8 +61,7 @@ DEBITED_USER = (
     .where(
         User.id == bindparam("debited_user_id"),
         User.coin_balance >= bindparam("cost"),
-        User.suspended_at.is_(None),
-        User.deletion_requested_at.is_(None),
+        IS_ACTIVE_USER,
     )
     .values(coin_balance=User.coin_balance - bindparam("cost"))
     .returning(User.id, User.coin_balance)
@@ -71,11 +71,6 @@ DEBITED_USER = (
 DEBIT_COINS = select(DEBITED_USER.c.coin_balance).add_cte(
     _build_ledger_insert(DEBITED_USER.c.id, -bindparam("cost", type_=Integer)).cte("ledger_row")
 )
-
-
-class InsufficientBalanceError(ConflictError):
-    code = "insufficient_balance"
-    message = "You don't have enough coins."
 
 
 @dataclass(frozen=True)

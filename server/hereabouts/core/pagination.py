@@ -128,15 +128,3 @@ class PagedQuery:
             return RowPage(rows, None)
         last_row = frozen_result().all()[page.limit - 1]
         return RowPage(rows[: page.limit], encode_cursor(*last_row[column_count:]))
-
-
-async def fetch_page(
-    session: AsyncSession,
-    statement: Select[*tuple[Any, ...]],
-    page: PageRequest,
-    *,
-    sort_key: SortKey,
-    descending: bool = False,
-) -> RowPage:
-    """Fetch one page of a statement that was built for this request."""
-    return await PagedQuery(statement, sort_key, descending).fetch_page(session, page)

@@ -1,4 +1,4 @@
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from hereabouts.core.errors import InvalidFieldsError
@@ -11,6 +11,20 @@ def get_current_time() -> datetime:
 def convert_to_zone(instant: datetime, time_zone: str) -> datetime:
     """Return `instant` with the offset that `time_zone` has at that instant, for a response."""
     return instant.astimezone(ZoneInfo(time_zone))
+
+
+def get_local_date(time_zone: str) -> date:
+    return convert_to_zone(get_current_time(), time_zone).date()
+
+
+def build_local_time(day: date, time_zone: str, *, day_offset: int = 0, hour: int = 0) -> datetime:
+    """Return the instant of `hour` o'clock in `time_zone`, `day_offset` days after `day`."""
+    return datetime.combine(day + timedelta(days=day_offset), time(hour), ZoneInfo(time_zone))
+
+
+def get_local_midnight(time_zone: str) -> datetime:
+    """Return the start of today in `time_zone`."""
+    return build_local_time(get_local_date(time_zone), time_zone)
 
 
 def resolve_wall_clock_time(value: datetime, time_zone: str, field_name: str) -> datetime:

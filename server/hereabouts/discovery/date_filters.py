@@ -1,8 +1,9 @@
-from datetime import UTC, datetime, time, timedelta
+from datetime import UTC, datetime
 from enum import StrEnum
-from zoneinfo import ZoneInfo
 
-WEEKEND_START_TIME = time(17)
+from hereabouts.core.time import build_local_time, convert_to_zone
+
+WEEKEND_START_HOUR = 17
 END_OF_TIME = datetime(9999, 1, 1, tzinfo=UTC)
 
 
@@ -17,20 +18,20 @@ def compute_date_window(
     date_filter: DateFilter, time_zone: str, now: datetime
 ) -> tuple[datetime, datetime]:
     """Return the interval that a matching event overlaps. Its end is exclusive."""
-    zone = ZoneInfo(time_zone)
-    today = now.astimezone(zone).date()
-
-    def compute_instant(day_offset: int, local_time: time = time.min) -> datetime:
-        return datetime.combine(today + timedelta(days=day_offset), local_time, zone)
+    today = convert_to_zone(now, time_zone).date()
 
     match date_filter:
         case DateFilter.TODAY:
-            return now, compute_instant(1)
+            return now, build_local_time(today, time_zone, day_offset=1)
         case DateFilter.WEEK:
-            return now, compute_instant(7)
+            return now, build_local_time(today, time_zone, day_offset=7)
         case DateFilter.WEEKEND:
             monday_offset = 7 - today.weekday()
-            friday_evening = compute_instant(monday_offset - 3, WEEKEND_START_TIME)
-            return max(now, friday_evening), compute_instant(monday_offset)
+            friday_evening = build_local_time(
+                today, time_zone, day_offset=monday_offset - 3, hour=WEEKEND_START_HOUR
+            )
+            return max(now, friday_evening), build_local_time(
+                today, time_zone, day_offset=monday_offset
+            )
         case DateFilter.ANY:
             return now, END_OF_TIME

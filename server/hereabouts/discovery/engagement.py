@@ -7,9 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.challenges.models import ChallengeAction
 from hereabouts.challenges.service import record_action
+from hereabouts.core.time import get_local_date
 from hereabouts.events.models import Event, EventCounters, EventView
 from hereabouts.events.service import add_to_counter, get_visible_event
-from hereabouts.users.local_day import get_local_date
 from hereabouts.users.models import User
 
 
@@ -20,7 +20,7 @@ async def record_view(session: AsyncSession, user: User, event_id: UUID) -> None
 
     inserted_id = await session.scalar(
         insert(EventView)
-        .values(event_id=event_id, user_id=user.id, view_date=get_local_date(user))
+        .values(event_id=event_id, user_id=user.id, view_date=get_local_date(user.time_zone))
         .on_conflict_do_nothing()
         .returning(EventView.event_id)
     )

@@ -17,7 +17,7 @@ from hereabouts.draws.schemas import DrawManagement, DrawResponse
 from hereabouts.draws.terms import has_editable_terms
 from hereabouts.events.models import Event
 from hereabouts.events.service import is_visible_to
-from hereabouts.users.models import FORMER_MEMBER_NAME, User
+from hereabouts.users.models import PUBLIC_DISPLAY_NAME, User
 
 HAS_VIEWER_ENTERED = Draw.id.in_(select(DrawEntry.draw_id).where(IS_VIEWER_ENTRY))
 SELECT_DRAW = (
@@ -82,8 +82,9 @@ async def _load_management(session: AsyncSession, draw: Draw) -> DrawManagement:
     )
     winner_name = None
     if draw.winner_user_id:
-        winner = await session.get_one(User, draw.winner_user_id)
-        winner_name = FORMER_MEMBER_NAME if winner.deletion_requested_at else winner.display_name
+        winner_name = await session.scalar(
+            select(PUBLIC_DISPLAY_NAME).where(User.id == draw.winner_user_id)
+        )
     return DrawManagement(
         entrant_count=entrant_count.scalar_one(),
         winner_name=winner_name,

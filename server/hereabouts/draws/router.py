@@ -1,13 +1,13 @@
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Header
 
 from hereabouts.auth.dependencies import CurrentUser, OptionalUser, OrganizerUser
-from hereabouts.coins.service import InsufficientBalanceError
+from hereabouts.coins.errors import InsufficientBalanceError
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import ForbiddenError, declare_errors
 from hereabouts.core.pagination import Page, PageQuery
+from hereabouts.core.path import PathId
 from hereabouts.draws import entries, errors, queries, redemption, terms
 from hereabouts.draws.schemas import (
     DrawEntryReceipt,
@@ -40,10 +40,10 @@ router = APIRouter(tags=["Draws"])
 
 @router.put("/events/{id}/draw", responses=declare_errors(*SETUP_ERRORS))
 async def save_draw(
-    id: UUID, body: DrawTerms, session: DatabaseSession, organizer: OrganizerUser
+    event_id: PathId, body: DrawTerms, session: DatabaseSession, organizer: OrganizerUser
 ) -> DrawResponse:
     """Create the event's draw, or replace its terms before the first entry."""
-    draw = await terms.save_draw(session, organizer, id, body)
+    draw = await terms.save_draw(session, organizer, event_id, body)
     response = await queries.load_draw(session, draw.id, organizer)
     await session.commit()
     return response
@@ -54,15 +54,15 @@ async def save_draw(
     status_code=204,
     responses=declare_errors(*SETUP_ERRORS, errors.DrawNotFoundError),
 )
-async def delete_draw(id: UUID, session: DatabaseSession, organizer: OrganizerUser) -> None:
+async def delete_draw(event_id: PathId, session: DatabaseSession, organizer: OrganizerUser) -> None:
     """Remove a draw that nobody has entered."""
-    await terms.delete_draw(session, organizer, id)
+    await terms.delete_draw(session, organizer, event_id)
     await session.commit()
 
 
 @router.get("/draws/{id}", responses=declare_errors(errors.DrawNotFoundError))
-async def get_draw(id: UUID, session: DatabaseSession, viewer: OptionalUser) -> DrawResponse:
-    return await queries.load_draw(session, id, viewer)
+async def get_draw(draw_id: PathId, session: DatabaseSession, viewer: OptionalUser) -> DrawResponse:
+    return await queries.load_draw(session, draw_id, viewer)
 
 
 @router.post(
@@ -80,14 +80,14 @@ async def get_draw(id: UUID, session: DatabaseSession, viewer: OptionalUser) -> 
     ),
 )
 async def enter_draw(
-    id: UUID,
+    draw_id: PathId,
     body: DrawEntryRequest,
     idempotency_key: IdempotencyKey,
     session: DatabaseSession,
     user: CurrentUser,
 ) -> DrawEntryReceipt:
     """Spend coins on entries. A retry with the same key returns the same entry, free of charge."""
-    receipt = await entries.enter_draw(session, user, id, body, idempotency_key)
+    receipt = await entries.enter_draw(session, user, draw_id, body, idempotency_key)
     await session.commit()
     return receipt
 
@@ -102,12 +102,12 @@ async def enter_draw(
     ),
 )
 async def redeem_prize(
-    id: UUID, body: RedemptionRequest, session: DatabaseSession, organizer: OrganizerUser
+    draw_id: PathId, body: RedemptionRequest, session: DatabaseSession, organizer: OrganizerUser
 ) -> DrawResponse:
     """Confirm, with the winner's code, that the prize was handed over."""
-    await redemption.redeem_prize(session, organizer, id, body.code)
+    await redemption.redeem_prize(session, organizer, draw_id, body.code)
     await session.commit()
-    return await queries.load_draw(session, id, organizer)
+    return await queries.load_draw(session, draw_id, organizer)
 
 
 @router.get("/me/entries")

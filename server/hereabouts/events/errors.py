@@ -24,3 +24,8 @@ class EventNotOpenError(ConflictError):
 class OwnEventError(ForbiddenError):
     code = "own_event"
     message = "You organize this event."
+
+
+class NotEventOrganizerError(ForbiddenError):
+    code = "not_event_organizer"
+    message = "Only the event's organizer can do that."

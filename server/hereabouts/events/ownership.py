@@ -2,32 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import Double, Label, bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
 
 from hereabouts.core.errors import ForbiddenError
-from hereabouts.events.errors import EventNotFoundError
-from hereabouts.events.models import Event, EventCounters
-from hereabouts.events.public_values import PUBLIC_END_AT
+from hereabouts.events.errors import EventNotFoundError, NotEventOrganizerError
+from hereabouts.events.models import Event
 from hereabouts.events.service import lock_event
 from hereabouts.users.models import User
 
-
-class NotEventOrganizerError(ForbiddenError):
-    code = "not_event_organizer"
-    message = "Only the event's organizer can do that."
-
-
 OWN_EVENT_ERRORS = (ForbiddenError, NotEventOrganizerError, EventNotFoundError)
-
-# The SQL equivalent of events.service.has_ended. Statements that use it take `now`.
-HAS_ENDED = Event.published_at.is_not(None) & (bindparam("now") >= PUBLIC_END_AT)
-START_SECONDS = func.date_part(
-    "epoch", func.coalesce(Event.start_at, Event.created_at), type_=Double
-)
-# Puts upcoming events soonest first and ended ones latest first.
-START_ORDER = case((HAS_ENDED, -START_SECONDS), else_=START_SECONDS)
 
 
 def check_ownership(event: Event, organizer: User) -> None:
@@ -49,8 +32,3 @@ async def lock_own_event(session: AsyncSession, organizer: User, event_id: UUID)
     event = await lock_event(session, event_id)
     check_ownership(event, organizer)
     return event
-
-
-def build_counter_column(counter: InstrumentedAttribute[int]) -> Label[int]:
-    """Unlike a join, a subquery is evaluated only for the rows that remain after LIMIT."""
-    return select(counter).where(EventCounters.event_id == Event.id).label(counter.key)

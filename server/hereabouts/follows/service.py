@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import delete, literal, or_, select, update
+from sqlalchemy import bindparam, delete, literal, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.errors import UnauthorizedError
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.pagination import Page, PagedQuery, PageRequest
 from hereabouts.follows.errors import OrganizerBlockedError, OrganizerNotFoundError, SelfFollowError
 from hereabouts.follows.models import Follow
 from hereabouts.follows.schemas import FollowState, OrganizerSummary
@@ -12,6 +12,14 @@ from hereabouts.media.user_summary import build_user_summary
 from hereabouts.users.models import IS_ACTIVE_USER, Block, User, UserRole
 from hereabouts.users.rating import compute_average_rating
 from hereabouts.users.service import lock_users
+
+FOLLOWED_ORGANIZERS_QUERY = PagedQuery(
+    select(User)
+    .join(Follow, Follow.organizer_id == User.id)
+    .where(Follow.follower_id == bindparam("user_id"), IS_ACTIVE_USER),
+    sort_key=(Follow.created_at, Follow.organizer_id),
+    descending=True,
+)
 
 
 async def lock_other_user(session: AsyncSession, user: User, other_id: UUID) -> User | None:
@@ -68,15 +76,7 @@ async def remove_user_follows(session: AsyncSession, user_id: UUID) -> None:
 async def list_followed_organizers(
     session: AsyncSession, user_id: UUID, page: PageRequest
 ) -> Page[OrganizerSummary]:
-    result = await fetch_page(
-        session,
-        select(User)
-        .join(Follow, Follow.organizer_id == User.id)
-        .where(Follow.follower_id == user_id, IS_ACTIVE_USER),
-        page,
-        sort_key=(Follow.created_at, Follow.organizer_id),
-        descending=True,
-    )
+    result = await FOLLOWED_ORGANIZERS_QUERY.fetch_page(session, page, user_id=user_id)
     items = [
         OrganizerSummary(
             **dict(build_user_summary(organizer)),

@@ -27,22 +27,24 @@ IS_REFERENCED = exists().where(REFERENCED_KEYS.c.key == MediaFile.key)
 async def mark_unreferenced_uploads(session: AsyncSession) -> None:
     await session.execute(
         update(MediaFile)
-        .where(_skip_locked(MediaFile.unreferenced_since.is_not(None) & IS_REFERENCED))
+        .where(build_unlocked_condition(MediaFile.unreferenced_since.is_not(None) & IS_REFERENCED))
         .values(unreferenced_since=None)
     )
     await session.execute(
         update(MediaFile)
-        .where(_skip_locked(MediaFile.unreferenced_since.is_(None) & ~IS_REFERENCED))
+        .where(build_unlocked_condition(MediaFile.unreferenced_since.is_(None) & ~IS_REFERENCED))
         .values(unreferenced_since=get_current_time())
     )
 
 
 async def delete_expired_uploads(session: AsyncSession, media_directory: Path) -> None:
     is_expired = MediaFile.unreferenced_since <= get_current_time() - UNREFERENCED_LIFETIME
-    await delete_uploads(session, media_directory, _skip_locked(is_expired & ~IS_REFERENCED))
+    await delete_uploads(
+        session, media_directory, build_unlocked_condition(is_expired & ~IS_REFERENCED)
+    )
 
 
-def _skip_locked(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+def build_unlocked_condition(condition: ColumnElement[bool]) -> ColumnElement[bool]:
     """Exclude the uploads that `resolve_media_keys` is about to reference."""
     keys = select(MediaFile.key).where(condition).with_for_update(skip_locked=True)
     return MediaFile.key.in_(keys.correlate(None))

@@ -32,13 +32,13 @@ class Discrepancy:
     expected_value: int
 
 
-def sum_by(
+def select_sums(
     key: InstrumentedAttribute[UUID], value: ColumnElement[int] | InstrumentedAttribute[int]
 ) -> Totals:
     return select(key, func.sum(value)).group_by(key)
 
 
-def count_by(key: InstrumentedAttribute[UUID]) -> Totals:
+def select_counts(key: InstrumentedAttribute[UUID]) -> Totals:
     return select(key, func.count()).group_by(key)
 
 
@@ -53,12 +53,12 @@ def compare_totals(stored_totals: Totals, expected_totals: Totals) -> Check:
     )
 
 
-LEDGER_TOTALS = sum_by(CoinTransaction.user_id, CoinTransaction.amount)
-ENTRY_COSTS = sum_by(DrawEntry.user_id, DrawEntry.count * Draw.entry_cost).join(
+LEDGER_TOTALS = select_sums(CoinTransaction.user_id, CoinTransaction.amount)
+ENTRY_COSTS = select_sums(DrawEntry.user_id, DrawEntry.count * Draw.entry_cost).join(
     Draw, Draw.id == DrawEntry.draw_id
 )
 VALID_WINNING_ENTRY_COUNTS = (
-    count_by(DrawEntry.draw_id)
+    select_counts(DrawEntry.draw_id)
     .join(Draw, Draw.id == DrawEntry.draw_id)
     .where(DrawEntry.user_id == Draw.winner_user_id, DrawEntry.voided_at.is_(None))
     .where(Draw.winning_number >= DrawEntry.first_number)
@@ -68,7 +68,7 @@ VALID_WINNING_ENTRY_COUNTS = (
 CHECKS: dict[str, Check] = {
     "user coin_balance": compare_totals(select(User.id, User.coin_balance), LEDGER_TOTALS),
     "user entry charges": compare_totals(
-        sum_by(CoinTransaction.user_id, -CoinTransaction.amount).where(
+        select_sums(CoinTransaction.user_id, -CoinTransaction.amount).where(
             CoinTransaction.reason == CoinReason.DRAW_ENTRY
         ),
         ENTRY_COSTS,
@@ -78,25 +78,28 @@ CHECKS: dict[str, Check] = {
         ENTRY_COSTS.where(Draw.status == DrawStatus.CANCELLED),
     ),
     "user follower_count": compare_totals(
-        select(User.id, User.follower_count), count_by(Follow.organizer_id)
+        select(User.id, User.follower_count), select_counts(Follow.organizer_id)
     ),
     "user review_count": compare_totals(
-        select(User.id, User.review_count), count_by(Review.organizer_id).where(~Review.hidden)
+        select(User.id, User.review_count), select_counts(Review.organizer_id).where(~Review.hidden)
     ),
     "user rating_sum": compare_totals(
         select(User.id, User.rating_sum),
-        sum_by(Review.organizer_id, Review.rating).where(~Review.hidden),
+        select_sums(Review.organizer_id, Review.rating).where(~Review.hidden),
     ),
     "event favorite_count": compare_totals(
-        select(EventCounters.event_id, EventCounters.favorite_count), count_by(Favorite.event_id)
+        select(EventCounters.event_id, EventCounters.favorite_count),
+        select_counts(Favorite.event_id),
     ),
     "event join_count": compare_totals(
         select(EventCounters.event_id, EventCounters.join_count),
-        count_by(Participation.event_id).where(Participation.status == ParticipationStatus.JOINED),
+        select_counts(Participation.event_id).where(
+            Participation.status == ParticipationStatus.JOINED
+        ),
     ),
     "event waitlist_count": compare_totals(
         select(EventCounters.event_id, EventCounters.waitlist_count),
-        count_by(WaitlistEntry.event_id),
+        select_counts(WaitlistEntry.event_id),
     ),
     "event join_count within capacity": (
         select(Event.id, EventCounters.join_count, func.coalesce(Event.capacity, 0))
@@ -104,10 +107,10 @@ CHECKS: dict[str, Check] = {
         .where(EventCounters.join_count > Event.capacity)
     ),
     "draw total_entries": compare_totals(
-        select(Draw.id, Draw.total_entries), sum_by(DrawEntry.draw_id, DrawEntry.count)
+        select(Draw.id, Draw.total_entries), select_sums(DrawEntry.draw_id, DrawEntry.count)
     ),
     "draw winning entries": compare_totals(
-        VALID_WINNING_ENTRY_COUNTS, count_by(Draw.id).where(Draw.status == DrawStatus.DRAWN)
+        VALID_WINNING_ENTRY_COUNTS, select_counts(Draw.id).where(Draw.status == DrawStatus.DRAWN)
     ),
 }
 

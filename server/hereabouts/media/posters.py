@@ -17,13 +17,9 @@ POSTER_KEYS = {
 }
 
 
-def get_default_poster_key(category_id: str) -> str:
-    return f"{POSTER_KEY_PREFIX}{category_id}-1"
-
-
 def get_cover_key(first_image_key: str | None, category_id: str | None) -> str:
     """Return an event's first image or, without one, its category's first poster."""
-    return first_image_key or get_default_poster_key(category_id or CategoryId.COMMUNITY)
+    return first_image_key or f"{POSTER_KEY_PREFIX}{category_id or CategoryId.COMMUNITY}-1"
 
 
 def get_poster_path(key: str, size: MediaSize) -> Path:

@@ -1,14 +1,22 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.pagination import Page, PagedQuery, PageRequest
 from hereabouts.follows.service import lock_other_user, remove_follow
 from hereabouts.media.user_summary import build_user_summary
 from hereabouts.moderation.errors import SelfBlockError, UserNotFoundError
 from hereabouts.moderation.schemas import BlockedUser
 from hereabouts.users.models import Block, User
+
+BLOCKED_USERS_QUERY = PagedQuery(
+    select(User, Block.created_at)
+    .join(Block, Block.blocked_id == User.id)
+    .where(Block.blocker_id == bindparam("blocker_id"), User.deletion_requested_at.is_(None)),
+    sort_key=(Block.created_at, Block.blocked_id),
+    descending=True,
+)
 
 
 async def block_user(session: AsyncSession, blocker: User, blocked_id: UUID) -> None:
@@ -32,15 +40,7 @@ async def unblock_user(session: AsyncSession, blocker: User, blocked_id: UUID) -
 async def list_blocked_users(
     session: AsyncSession, blocker: User, page: PageRequest
 ) -> Page[BlockedUser]:
-    result = await fetch_page(
-        session,
-        select(User, Block.created_at)
-        .join(Block, Block.blocked_id == User.id)
-        .where(Block.blocker_id == blocker.id, User.deletion_requested_at.is_(None)),
-        page,
-        sort_key=(Block.created_at, Block.blocked_id),
-        descending=True,
-    )
+    result = await BLOCKED_USERS_QUERY.fetch_page(session, page, blocker_id=blocker.id)
     items = [
         BlockedUser(**dict(build_user_summary(user)), blocked_at=blocked_at)
         for user, blocked_at in result.rows

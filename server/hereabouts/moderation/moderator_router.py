@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, status
+from fastapi import APIRouter, Depends, Query
 
 from hereabouts.auth.dependencies import ModeratorUser, get_moderator_user
 from hereabouts.core.dependencies import DatabaseSession
@@ -9,7 +9,7 @@ from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.core.path import PathId
 from hereabouts.events.errors import EventNotFoundError
 from hereabouts.moderation import decisions, errors, event_queue, history, reports, schemas
-from hereabouts.moderation.summary import get_summary
+from hereabouts.moderation.summary import load_summary
 from hereabouts.publishing.errors import VersionConflictError
 from hereabouts.publishing.state_machine import TRANSITION_ERRORS
 from hereabouts.reviews.errors import ReviewNotFoundError
@@ -33,7 +33,7 @@ router = APIRouter(
 async def get_moderation_summary(
     session: DatabaseSession, moderator: ModeratorUser
 ) -> schemas.ModerationSummary:
-    return await get_summary(session, moderator)
+    return await load_summary(session, moderator)
 
 
 @router.get("/events")
@@ -44,29 +44,25 @@ async def list_queued_events(
     return await event_queue.list_queued_events(session, page)
 
 
-@router.post(
-    "/events/{id}/approve", status_code=status.HTTP_204_NO_CONTENT, responses=EVENT_DECISION_ERRORS
-)
+@router.post("/events/{id}/approve", status_code=204, responses=EVENT_DECISION_ERRORS)
 async def approve_event(
     event_id: PathId,
-    values: schemas.ApprovalInput,
+    body: schemas.ApprovalInput,
     session: DatabaseSession,
     moderator: ModeratorUser,
 ) -> None:
-    await event_queue.approve_event(session, moderator, event_id, values.version)
+    await event_queue.approve_event(session, moderator, event_id, body.version)
     await session.commit()
 
 
-@router.post(
-    "/events/{id}/reject", status_code=status.HTTP_204_NO_CONTENT, responses=EVENT_DECISION_ERRORS
-)
+@router.post("/events/{id}/reject", status_code=204, responses=EVENT_DECISION_ERRORS)
 async def reject_event(
     event_id: PathId,
-    values: schemas.RejectionInput,
+    body: schemas.RejectionInput,
     session: DatabaseSession,
     moderator: ModeratorUser,
 ) -> None:
-    await event_queue.reject_event(session, moderator, event_id, values.version, values.reason)
+    await event_queue.reject_event(session, moderator, event_id, body.version, body.reason)
     await session.commit()
 
 
@@ -79,18 +75,18 @@ async def list_open_reports(
 
 @router.post(
     "/reports/{id}/decision",
-    status_code=status.HTTP_204_NO_CONTENT,
+    status_code=204,
     responses=declare_errors(
         errors.ReportNotFoundError, errors.AlreadyDecidedError, *ACTION_ERRORS, *TRANSITION_ERRORS
     ),
 )
 async def decide_report(
     report_id: PathId,
-    values: schemas.ReportDecisionInput,
+    body: schemas.ReportDecisionInput,
     session: DatabaseSession,
     moderator: ModeratorUser,
 ) -> None:
-    await decisions.decide_report(session, moderator, report_id, values)
+    await decisions.decide_report(session, moderator, report_id, body)
     await session.commit()
 
 
@@ -106,14 +102,14 @@ async def list_decisions(
 
 @router.post(
     "/decisions/{id}/reversal",
-    status_code=status.HTTP_204_NO_CONTENT,
+    status_code=204,
     responses=declare_errors(errors.DecisionNotFoundError, *ACTION_ERRORS),
 )
 async def reverse_decision(
     decision_id: PathId,
-    values: schemas.ReversalInput,
+    body: schemas.ReversalInput,
     session: DatabaseSession,
     moderator: ModeratorUser,
 ) -> None:
-    await decisions.reverse_decision(session, moderator, decision_id, values.reason)
+    await decisions.reverse_decision(session, moderator, decision_id, body.reason)
     await session.commit()

@@ -1,6 +1,6 @@
 """Reporting and blocking, which any signed-in user can do."""
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from hereabouts.auth.dependencies import CurrentUser, limit_rate
 from hereabouts.core.dependencies import DatabaseSession
@@ -18,20 +18,20 @@ router.include_router(moderator_router)
 
 @router.post(
     "/reports",
-    status_code=status.HTTP_204_NO_CONTENT,
+    status_code=204,
     dependencies=[limit_rate(REPORT_RATE_LIMIT)],
     responses=declare_errors(
         errors.TargetNotFoundError, errors.OwnContentError, errors.AlreadyReportedError
     ),
 )
-async def create_report(values: ReportInput, session: DatabaseSession, user: CurrentUser) -> None:
-    await reports.create_report(session, user, values)
+async def create_report(body: ReportInput, session: DatabaseSession, user: CurrentUser) -> None:
+    await reports.create_report(session, user, body)
     await session.commit()
 
 
 @router.post(
     "/users/{id}/block",
-    status_code=status.HTTP_204_NO_CONTENT,
+    status_code=204,
     responses=declare_errors(errors.UserNotFoundError, errors.SelfBlockError),
 )
 async def block_user(blocked_id: PathId, session: DatabaseSession, user: CurrentUser) -> None:
@@ -39,7 +39,7 @@ async def block_user(blocked_id: PathId, session: DatabaseSession, user: Current
     await session.commit()
 
 
-@router.delete("/users/{id}/block", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/users/{id}/block", status_code=204)
 async def unblock_user(blocked_id: PathId, session: DatabaseSession, user: CurrentUser) -> None:
     await blocks.unblock_user(session, user, blocked_id)
     await session.commit()

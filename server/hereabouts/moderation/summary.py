@@ -20,6 +20,6 @@ SELECT_SUMMARY = select(
 )
 
 
-async def get_summary(session: AsyncSession, moderator: User) -> ModerationSummary:
+async def load_summary(session: AsyncSession, moderator: User) -> ModerationSummary:
     result = await session.execute(SELECT_SUMMARY, {"moderator_id": moderator.id})
     return ModerationSummary.model_validate(result.one())

@@ -26,7 +26,6 @@ async def lock_unfinished_events(session: AsyncSession, organizer_id: UUID) -> N
 
 async def suspend_user(session: AsyncSession, user_id: UUID) -> bool:
     """Return False if the user was already suspended."""
-    await lock_unfinished_events(session, user_id)
     await unlist_organizer_events(session, user_id)
     await void_user_entries(session, user_id)
     user = await lock_user(session, user_id)

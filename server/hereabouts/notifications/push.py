@@ -29,7 +29,7 @@ IS_PUSH_ENABLED = and_(
 )
 
 
-def has_push_status(status: PushStatus) -> ColumnElement[bool]:
+def build_has_push_status(status: PushStatus) -> ColumnElement[bool]:
     # A generic plan uses a partial index only when the status is a literal in the SQL.
     return Notification.push_status == literal(status.value, literal_execute=True)
 
@@ -38,7 +38,7 @@ async def dispatch_push_batch(session: AsyncSession) -> int:
     """Apply the recipients' toggles to the oldest pending rows, and return the row count."""
     batch = (
         select(Notification.id)
-        .where(has_push_status(PushStatus.PENDING))
+        .where(build_has_push_status(PushStatus.PENDING))
         .order_by(Notification.created_at)
         .limit(DISPATCH_BATCH_SIZE)
         .with_for_update(key_share=True, skip_locked=True)
@@ -62,7 +62,7 @@ async def expire_pushes(session: AsyncSession) -> None:
     expired_ids = (
         select(Notification.id)
         .where(
-            has_push_status(PushStatus.SENT),
+            build_has_push_status(PushStatus.SENT),
             Notification.sent_at < get_current_time() - PUSH_TIME_TO_LIVE,
         )
         .with_for_update(key_share=True, skip_locked=True)
@@ -82,7 +82,7 @@ async def list_due_pushes(
         select(Notification)
         .where(
             Notification.user_id == any_(literal(list(user_ids), ARRAY(Uuid))),
-            has_push_status(PushStatus.SENT),
+            build_has_push_status(PushStatus.SENT),
             Notification.read_at.is_(None),
         )
         .order_by(Notification.created_at)
@@ -101,7 +101,7 @@ async def acknowledge_push(session: AsyncSession, user_id: UUID, notification_id
         .where(
             Notification.id == notification_id,
             Notification.user_id == user_id,
-            has_push_status(PushStatus.SENT),
+            build_has_push_status(PushStatus.SENT),
         )
         .values(push_status=PushStatus.DELIVERED)
     )

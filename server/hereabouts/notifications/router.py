@@ -1,4 +1,4 @@
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from hereabouts.auth.dependencies import CurrentUser
 from hereabouts.core.dependencies import DatabaseSession
@@ -22,13 +22,13 @@ async def get_unread_count(session: DatabaseSession, user: CurrentUser) -> Unrea
     return UnreadCount(unread_count=await service.count_unread_notifications(session, user.id))
 
 
-@router.post("/notifications/read", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/notifications/read", status_code=204)
 async def mark_all_notifications_read(session: DatabaseSession, user: CurrentUser) -> None:
     await service.mark_notifications_read(session, user.id)
     await session.commit()
 
 
-@router.post("/notifications/{id}/read", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/notifications/{id}/read", status_code=204)
 async def mark_notification_read(
     session: DatabaseSession, user: CurrentUser, notification_id: PathId
 ) -> None:
@@ -43,7 +43,7 @@ async def list_due_pushes(session: DatabaseSession, user: CurrentUser) -> DuePus
     return DuePushList(items=pushes_by_user_id.get(user.id, []))
 
 
-@router.post("/pushes/{id}/acknowledgement", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/pushes/{id}/acknowledgement", status_code=204)
 async def acknowledge_push(
     session: DatabaseSession, user: CurrentUser, notification_id: PathId
 ) -> None:

@@ -3,11 +3,11 @@ from dataclasses import asdict, dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, any_, func, literal, select, update
+from sqlalchemy import Select, Uuid, any_, bindparam, func, literal, select, update
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.pagination import Page, PageRequest, fetch_page
+from hereabouts.core.pagination import Page, PagedQuery, PageRequest
 from hereabouts.core.time import get_current_time
 from hereabouts.notifications.models import (
     Notification,
@@ -17,6 +17,12 @@ from hereabouts.notifications.models import (
 )
 from hereabouts.notifications.schemas import NotificationResponse
 from hereabouts.users.models import User
+
+NOTIFICATIONS_QUERY = PagedQuery(
+    select(Notification).where(Notification.user_id == bindparam("user_id")),
+    sort_key=(Notification.created_at, Notification.id),
+    descending=True,
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -62,13 +68,7 @@ async def create_notifications(
 async def list_notifications(
     session: AsyncSession, user_id: UUID, page: PageRequest
 ) -> Page[NotificationResponse]:
-    row_page = await fetch_page(
-        session,
-        select(Notification).where(Notification.user_id == user_id),
-        page,
-        sort_key=(Notification.created_at, Notification.id),
-        descending=True,
-    )
+    row_page = await NOTIFICATIONS_QUERY.fetch_page(session, page, user_id=user_id)
     items = [NotificationResponse.model_validate(row.Notification) for row in row_page.rows]
     return Page(items=items, next_cursor=row_page.next_cursor)
 

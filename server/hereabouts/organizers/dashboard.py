@@ -4,12 +4,11 @@ from uuid import UUID
 from sqlalchemy import ARRAY, JSON, DateTime, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.local_time import get_local_time
 from hereabouts.core.pagination import Page, PagedQuery, PageRequest
-from hereabouts.core.time import convert_to_zone, get_current_time
+from hereabouts.core.time import convert_to_zone, get_current_time, get_local_midnight
 from hereabouts.draws.models import Draw
+from hereabouts.events.list_columns import HAS_ENDED, START_ORDER, build_counter_column
 from hereabouts.events.models import Event, EventCounters, EventStatus
-from hereabouts.events.ownership import HAS_ENDED, START_ORDER, build_counter_column
 from hereabouts.events.public_values import PUBLIC_END_AT
 from hereabouts.media.posters import get_cover_key
 from hereabouts.media.sizes import MediaSize
@@ -48,7 +47,7 @@ SELECT_STATISTICS = (
     .join_from(Event, EventCounters)
     .where(IS_OWN_EVENT)
 )
-PERFORMANCE_PAGES = PagedQuery(
+PERFORMANCE_QUERY = PagedQuery(
     select(
         *(Event.id, Event.title, Event.start_at, Event.time_zone),
         *(Event.category_id, Event.image_keys[1].label("image_key")),
@@ -66,7 +65,7 @@ def compute_change_percent(previous_count: int, current_count: int) -> int | Non
 async def list_event_performance(
     session: AsyncSession, organizer_id: UUID, page: PageRequest
 ) -> Page[EventPerformance]:
-    row_page = await PERFORMANCE_PAGES.fetch_page(
+    row_page = await PERFORMANCE_QUERY.fetch_page(
         session, page, organizer_id=organizer_id, now=get_current_time()
     )
     items = [
@@ -89,7 +88,7 @@ async def list_event_performance(
 
 async def load_dashboard(session: AsyncSession, organizer: User, page: PageRequest) -> Dashboard:
     """The chart counts current participants by the organizer's local day of joining."""
-    today = get_local_time(organizer.time_zone)
+    today = get_local_midnight(organizer.time_zone)
     day_starts = [today + timedelta(days=offset) for offset in range(1 - 2 * CHART_DAY_COUNT, 1)]
     result = await session.execute(
         SELECT_STATISTICS,

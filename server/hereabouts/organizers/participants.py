@@ -11,15 +11,14 @@ from hereabouts.media.urls import build_optional_media_url
 from hereabouts.organizers.schemas import CheckInState, Participant
 from hereabouts.participations.check_in import set_check_in
 from hereabouts.participations.models import Participation, ParticipationStatus
-from hereabouts.users.models import FORMER_MEMBER_NAME, User
+from hereabouts.users.models import PUBLIC_DISPLAY_NAME, User
 
 IS_MEMBER = User.deletion_requested_at.is_(None)
-PARTICIPANT_NAME = case((IS_MEMBER, User.display_name), else_=FORMER_MEMBER_NAME)
 JOIN_ORDER = (Participation.joined_at, Participation.user_id)
-PARTICIPANT_PAGES = PagedQuery(
+PARTICIPANTS_QUERY = PagedQuery(
     select(
         *(Participation.user_id, Participation.joined_at, Participation.checked_in_at),
-        *(PARTICIPANT_NAME, case((IS_MEMBER, User.photo_key))),
+        *(PUBLIC_DISPLAY_NAME, case((IS_MEMBER, User.photo_key))),
     )
     .join_from(Participation, User)
     .where(
@@ -38,9 +37,11 @@ async def list_participants(
     session: AsyncSession, event: Event, search_text: str, page: PageRequest
 ) -> Page[Participant]:
     """List who is joined, earliest first. A name must contain every word of `search_text`."""
-    query = PARTICIPANT_PAGES
+    query = PARTICIPANTS_QUERY
     if words := search_text.split():
-        matches = (func.strpos(fold_text(PARTICIPANT_NAME), fold_text(word)) > 0 for word in words)
+        matches = (
+            func.strpos(fold_text(PUBLIC_DISPLAY_NAME), fold_text(word)) > 0 for word in words
+        )
         query = PagedQuery(query.statement.where(*matches), JOIN_ORDER)
     row_page = await query.fetch_page(session, page, event_id=event.id)
     items = [

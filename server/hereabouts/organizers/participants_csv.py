@@ -8,9 +8,9 @@ from hereabouts.core.database import SessionFactory
 from hereabouts.core.pagination import PagedQuery, PageRequest
 from hereabouts.core.time import convert_to_zone
 from hereabouts.events.models import Event
-from hereabouts.organizers.participants import JOIN_ORDER, PARTICIPANT_NAME
+from hereabouts.organizers.participants import JOIN_ORDER
 from hereabouts.participations.models import Participation, ParticipationStatus
-from hereabouts.users.models import User
+from hereabouts.users.models import PUBLIC_DISPLAY_NAME, User
 
 BATCH_SIZE = 1000
 HEADER = ("displayName", "joinedAt", "status")
@@ -19,8 +19,8 @@ BYTE_ORDER_MARK = "\ufeff"
 # Spreadsheets in some locales also accept the full-width forms of = + - @.
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\uff1d", "\uff0b", "\uff0d", "\uff20")
 
-ROW_PAGES = PagedQuery(
-    select(PARTICIPANT_NAME, Participation.joined_at)
+ROWS_QUERY = PagedQuery(
+    select(PUBLIC_DISPLAY_NAME, Participation.joined_at)
     .join_from(Participation, User)
     .where(
         Participation.event_id == bindparam("event_id"),
@@ -50,7 +50,7 @@ async def stream_participants_csv(
         page: PageRequest | None = PageRequest(limit=BATCH_SIZE)
         while page:
             async with session_factory() as session:
-                row_page = await ROW_PAGES.fetch_page(
+                row_page = await ROWS_QUERY.fetch_page(
                     session, page, event_id=event.id, status=status
                 )
             yield format_rows(

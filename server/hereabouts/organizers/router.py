@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Path, Query
 from fastapi.responses import StreamingResponse
 
-from hereabouts.auth.dependencies import OrganizerUser
+from hereabouts.auth.dependencies import OptionalUser, OrganizerUser
 from hereabouts.core.dependencies import AppSessionFactory, DatabaseSession
 from hereabouts.core.errors import ForbiddenError, declare_errors
 from hereabouts.core.pagination import Page, PageQuery
@@ -12,10 +12,12 @@ from hereabouts.core.path import PathId
 from hereabouts.core.schemas import Text
 from hereabouts.events.models import Event
 from hereabouts.events.ownership import OWN_EVENT_ERRORS, get_own_event
+from hereabouts.follows.errors import OrganizerNotFoundError
 from hereabouts.organizers import participants
 from hereabouts.organizers.dashboard import load_dashboard
 from hereabouts.organizers.participants_csv import stream_participants_csv
-from hereabouts.organizers.schemas import CheckInState, Dashboard, Participant
+from hereabouts.organizers.profile import get_organizer_profile
+from hereabouts.organizers.schemas import CheckInState, Dashboard, OrganizerProfile, Participant
 from hereabouts.participations.errors import ParticipantNotFoundError
 from hereabouts.users.models import User
 
@@ -45,6 +47,13 @@ async def get_path_event(
 
 PathEvent = Annotated[Event, Depends(get_path_event)]
 UserId = Annotated[UUID, Path(alias="userId")]
+
+
+@router.get("/organizers/{id}", responses=declare_errors(OrganizerNotFoundError))
+async def get_organizer(
+    organizer_id: PathId, session: DatabaseSession, viewer: OptionalUser
+) -> OrganizerProfile:
+    return await get_organizer_profile(session, organizer_id, viewer)
 
 
 @router.get("/organizers/{id}/dashboard", responses=declare_errors(ForbiddenError))

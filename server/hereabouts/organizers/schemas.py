@@ -5,6 +5,8 @@ from pydantic import Field
 
 from hereabouts.core.pagination import Page
 from hereabouts.core.schemas import Schema
+from hereabouts.follows.schemas import OrganizerSummary
+from hereabouts.users.schemas import SocialLink
 
 
 class DashboardTotals(Schema):
@@ -52,3 +54,12 @@ class Participant(Schema):
 class CheckInState(Schema):
     checked_in_at: datetime | None
     checked_in_count: int
+
+
+class OrganizerProfile(OrganizerSummary):
+    bio: str | None
+    social_links: list[SocialLink]
+    share_url: str
+    follower_count: int
+    is_following: bool
+    is_blocked: bool

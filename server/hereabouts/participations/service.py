@@ -32,7 +32,7 @@ SELECT_USER_STATE = select(
 
 async def join_event(session: AsyncSession, user: User, event_id: UUID) -> ParticipationState:
     event, counters = await lock_published_event(session, event_id)
-    state = await get_state(session, counters, user.id)
+    state = await get_participation_state(session, counters, user.id)
     if state.is_joined:
         return state
     check_can_join(event, user)
@@ -41,7 +41,7 @@ async def join_event(session: AsyncSession, user: User, event_id: UUID) -> Parti
 
     await seats.add_participant(session, counters, user.id)
     await record_action(session, user, ChallengeAction.JOIN, event.id)
-    return await get_state(session, counters, user.id)
+    return await get_participation_state(session, counters, user.id)
 
 
 async def leave_event(session: AsyncSession, user: User, event_id: UUID) -> ParticipationState:
@@ -51,12 +51,12 @@ async def leave_event(session: AsyncSession, user: User, event_id: UUID) -> Part
 
     await seats.remove_participant(session, counters, user.id)
     await promote_waitlist(session, event)
-    return await get_state(session, counters, user.id)
+    return await get_participation_state(session, counters, user.id)
 
 
 async def join_waitlist(session: AsyncSession, user: User, event_id: UUID) -> ParticipationState:
     event, counters = await lock_published_event(session, event_id)
-    state = await get_state(session, counters, user.id)
+    state = await get_participation_state(session, counters, user.id)
     if state.is_joined or state.waitlist_position is not None:
         return state
     check_can_join(event, user)
@@ -64,13 +64,13 @@ async def join_waitlist(session: AsyncSession, user: User, event_id: UUID) -> Pa
         raise EventNotFullError
 
     seats.add_waitlist_entry(session, counters, user.id)
-    return await get_state(session, counters, user.id)
+    return await get_participation_state(session, counters, user.id)
 
 
 async def leave_waitlist(session: AsyncSession, user: User, event_id: UUID) -> ParticipationState:
     _, counters = await lock_published_event(session, event_id)
     await seats.remove_waitlist_entry(session, counters, user.id)
-    return await get_state(session, counters, user.id)
+    return await get_participation_state(session, counters, user.id)
 
 
 async def release_user_seat(session: AsyncSession, event_id: UUID, user_id: UUID) -> None:
@@ -138,7 +138,7 @@ def check_can_join(event: Event, user: User) -> None:
         raise event_errors.EventNotOpenError
 
 
-async def get_state(
+async def get_participation_state(
     session: AsyncSession, counters: EventCounters, user_id: UUID
 ) -> ParticipationState:
     result = await session.execute(

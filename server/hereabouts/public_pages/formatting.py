@@ -2,16 +2,10 @@
 
 from datetime import datetime, timedelta
 
+from hereabouts.core.time_formatting import format_clock, format_short_date
+
 # An event this short that passes midnight reads as one night, not two days.
 OVERNIGHT_LIMIT = timedelta(hours=12)
-
-
-def format_clock(time: datetime) -> str:
-    return f"{time:%I:%M %p}".removeprefix("0")
-
-
-def format_short_date(time: datetime) -> str:
-    return f"{time:%a, %b} {time.day}"
 
 
 def is_single_day(start: datetime, end: datetime) -> bool:

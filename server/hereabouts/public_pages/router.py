@@ -1,11 +1,9 @@
-from typing import Annotated
-from uuid import UUID
-
-from fastapi import APIRouter, Path, Response
+from fastapi import APIRouter, Response
 
 from hereabouts.auth.dependencies import OptionalUser
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import declare_errors
+from hereabouts.core.path import PathId
 from hereabouts.events.errors import EventNotFoundError
 from hereabouts.public_pages import app_links_router, information_router, service, share_router
 from hereabouts.public_pages.calendar_file import build_calendar_file
@@ -24,7 +22,7 @@ router.include_router(share_router.router)
     responses={200: {"content": {CALENDAR_MEDIA_TYPE: {}}}} | declare_errors(EventNotFoundError),
 )
 async def get_calendar_file(
-    event_id: Annotated[UUID, Path(alias="id")], session: DatabaseSession, viewer: OptionalUser
+    event_id: PathId, session: DatabaseSession, viewer: OptionalUser
 ) -> Response:
     event = await service.get_shareable_event(session, event_id, viewer)
     return Response(

@@ -9,6 +9,7 @@ from hereabouts.auth.dependencies import OptionalUser
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import NotFoundError
 from hereabouts.events.models import EventCounters
+from hereabouts.participations.seats import is_full
 from hereabouts.public_pages import service
 from hereabouts.public_pages.rendering import render_page
 from hereabouts.public_pages.structured_data import build_structured_data
@@ -44,7 +45,7 @@ async def show_event_page(
         organizer=organizer_view,
         is_listed=event.is_listed,
         join_count=counters.join_count,
-        is_full=event.capacity is not None and counters.join_count >= event.capacity,
+        is_full=is_full(event, counters),
         structured_data=build_structured_data(event_view, organizer_view),
     )
 

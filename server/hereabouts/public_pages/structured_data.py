@@ -1,5 +1,5 @@
-from hereabouts.core.public_url import get_public_base_url
 from hereabouts.events.service import build_share_url
+from hereabouts.organizers.profile import build_profile_url
 from hereabouts.public_pages.views import EventPageView, OrganizerPageView
 
 
@@ -27,6 +27,6 @@ def build_structured_data(event: EventPageView, organizer: OrganizerPageView) ->
         "organizer": {
             "@type": "Organization",
             "name": organizer.name,
-            "url": f"{get_public_base_url()}/o/{organizer.id}",
+            "url": build_profile_url(organizer.id),
         },
     }

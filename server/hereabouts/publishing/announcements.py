@@ -1,7 +1,7 @@
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.local_time import get_local_time
+from hereabouts.core.time import get_local_midnight
 from hereabouts.events.models import Announcement, Event
 from hereabouts.events.public_values import get_public_values
 from hereabouts.events.service import lock_counters
@@ -21,7 +21,7 @@ async def send_announcement(session: AsyncSession, event: Event, text: str) -> A
     sent_today = await session.execute(
         select(func.count()).where(
             Announcement.event_id == event.id,
-            Announcement.created_at >= get_local_time(values.time_zone),
+            Announcement.created_at >= get_local_midnight(values.time_zone),
         )
     )
     if sent_today.scalar_one() >= MAX_ANNOUNCEMENTS_PER_DAY:

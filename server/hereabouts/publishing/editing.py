@@ -105,7 +105,7 @@ async def update_event(session: AsyncSession, event: Event, fields: EventUpdate)
     apply_transition(event, EventAction.REVISE if is_revision else EventAction.EDIT)
     assign_columns(event, changes)
     validate_edit(event, is_start_new="start_at" in changes)
-    await validation.check_commitments(session, event, counters.join_count)
+    await validation.check_seats_and_draw(session, event, counters.join_count)
     if "capacity" in changes:
         await promote_waitlist(session, event)
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import Select, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hereabouts.core.local_time import get_local_time
+from hereabouts.core.time import build_local_time, get_local_date
 from hereabouts.events.models import Event, EventStatus
 from hereabouts.events.public_values import get_public_values
 from hereabouts.events.service import has_ended
@@ -37,18 +37,19 @@ def select_followers(organizer_id: UUID) -> Select[UUID]:
 async def notify_followers_in_zone(
     session: AsyncSession, organizer_id: UUID, time_zone: str, content: NotificationContent
 ) -> None:
+    today = get_local_date(time_zone)
     followers = select_followers(organizer_id).where(User.time_zone == time_zone)
     notified_today_count = (
         select(func.count())
         .where(
             Notification.user_id == User.id,
-            Notification.created_at >= get_local_time(time_zone),
+            Notification.created_at >= build_local_time(today, time_zone),
             Notification.type == NotificationType.NEW_EVENT,
             Notification.target == NotificationTarget.EVENT_DETAIL,
         )
         .scalar_subquery()
     )
-    digest_due_at = get_local_time(time_zone, day_offset=1, hour=DIGEST_HOUR)
+    digest_due_at = build_local_time(today, time_zone, day_offset=1, hour=DIGEST_HOUR)
     await create_notifications(
         session,
         followers.where(notified_today_count >= MAX_PUSHES_PER_DAY),

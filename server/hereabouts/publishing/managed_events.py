@@ -10,8 +10,8 @@ from hereabouts.core.pagination import Page, PagedQuery, PageRequest
 from hereabouts.core.time import convert_to_zone, get_current_time
 from hereabouts.draws.models import Draw
 from hereabouts.draws.status import get_draw_status
+from hereabouts.events.list_columns import HAS_ENDED, START_ORDER, build_counter_column
 from hereabouts.events.models import Event, EventCounters, EventStatus
-from hereabouts.events.ownership import HAS_ENDED, START_ORDER, build_counter_column
 from hereabouts.events.service import build_share_url
 from hereabouts.media.posters import get_cover_key
 from hereabouts.media.sizes import MediaSize
@@ -43,7 +43,7 @@ SELECT_SUMMARIES = select(
     build_counter_column(EventCounters.join_count),
     build_counter_column(EventCounters.waitlist_count),
 )
-SUMMARY_PAGES = PagedQuery(
+SUMMARIES_QUERY = PagedQuery(
     SELECT_SUMMARIES.where(Event.organizer_id == bindparam("organizer_id")),
     sort_key=(GROUP_INDEX, START_ORDER, Event.id),
 )
@@ -97,7 +97,7 @@ async def load_managed_event(session: AsyncSession, event: Event) -> ManagedEven
 async def list_managed_events(
     session: AsyncSession, organizer_id: UUID, page: PageRequest
 ) -> Page[ManagedEventSummary]:
-    row_page = await SUMMARY_PAGES.fetch_page(
+    row_page = await SUMMARIES_QUERY.fetch_page(
         session, page, organizer_id=organizer_id, now=get_current_time()
     )
     items = [ManagedEventSummary(**build_summary_values(row)) for row in row_page.rows]

@@ -7,6 +7,7 @@ from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.time import convert_to_zone
+from hereabouts.core.time_formatting import format_clock, format_short_date
 from hereabouts.events.models import Event
 from hereabouts.events.public_values import ReviewedValues
 from hereabouts.notifications.models import NotificationTarget, NotificationType
@@ -16,7 +17,7 @@ from hereabouts.notifications.service import NotificationContent, create_notific
 def format_venue_time(instant: datetime, time_zone: str) -> str:
     """Format as "Fri, Jun 11, 9:00 PM"."""
     time = convert_to_zone(instant, time_zone)
-    return f"{time:%a, %b} {time.day}, {time.hour % 12 or 12}:{time:%M %p}"
+    return f"{format_short_date(time)}, {format_clock(time)}"
 
 
 def format_start_and_venue(values: ReviewedValues) -> str:

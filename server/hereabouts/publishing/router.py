@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, status
+from fastapi import APIRouter, Depends
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.auth.dependencies import OrganizerUser
@@ -65,28 +65,26 @@ async def get_managed_event(
 
 @router.post(
     "/events",
-    status_code=status.HTTP_201_CREATED,
+    status_code=201,
     responses=declare_errors(ForbiddenError, EventIdTakenError),
 )
 async def create_event(
-    fields: EventCreate, session: DatabaseSession, organizer: OrganizerUser
+    body: EventCreate, session: DatabaseSession, organizer: OrganizerUser
 ) -> ManagedEvent:
     """Create a draft. Repeating the request with the same `id` returns the stored event."""
-    return await commit_event(session, await editing.create_draft(session, organizer, fields))
+    return await commit_event(session, await editing.create_draft(session, organizer, body))
 
 
 @router.patch("/events/{id}", responses=declare_errors(*ACTION_ERRORS, VersionConflictError))
 async def update_event(
-    event: LockedEvent, fields: EventUpdate, session: DatabaseSession
+    event: LockedEvent, body: EventUpdate, session: DatabaseSession
 ) -> ManagedEvent:
     """Edit an event. A new title, time or venue returns a published event to review."""
-    await editing.update_event(session, event, fields)
+    await editing.update_event(session, event, body)
     return await commit_event(session, event)
 
 
-@router.delete(
-    "/events/{id}", status_code=status.HTTP_204_NO_CONTENT, responses=declare_errors(*ACTION_ERRORS)
-)
+@router.delete("/events/{id}", status_code=204, responses=declare_errors(*ACTION_ERRORS))
 async def delete_event(event: LockedEvent, session: DatabaseSession) -> None:
     """Delete an event that was never published."""
     await editing.delete_event(session, event)
@@ -113,7 +111,7 @@ async def cancel_event(event: LockedEvent, session: DatabaseSession) -> ManagedE
 
 @router.post(
     "/events/{id}/duplicate",
-    status_code=status.HTTP_201_CREATED,
+    status_code=201,
     responses=declare_errors(*OWN_EVENT_ERRORS),
 )
 async def duplicate_event(event: LockedEvent, session: DatabaseSession) -> ManagedEvent:
@@ -123,7 +121,7 @@ async def duplicate_event(event: LockedEvent, session: DatabaseSession) -> Manag
 
 @router.post(
     "/events/{id}/announcements",
-    status_code=status.HTTP_201_CREATED,
+    status_code=201,
     responses=declare_errors(*ACTION_ERRORS, AnnouncementLimitError, RateLimitedError),
 )
 async def create_announcement(

@@ -53,7 +53,7 @@ STATUS_MESSAGES = {
 TRANSITION_ERRORS = (InvalidTransitionError, EventCancelledError, EventEndedError)
 
 
-def is_too_late(event: Event, action: EventAction) -> bool:
+def is_past_deadline(event: Event, action: EventAction) -> bool:
     match action:
         case EventAction.REJECT:
             # A moderator must be able to clear an expired submission from the queue.
@@ -65,11 +65,11 @@ def is_too_late(event: Event, action: EventAction) -> bool:
             return has_ended(event)
 
 
-def find_refusal(event: Event, action: EventAction) -> ConflictError | None:
+def find_action_error(event: Event, action: EventAction) -> ConflictError | None:
     """Return the error that `action` on `event` raises, or None if it is allowed."""
     if event.status == CANCELLED:
         return EventCancelledError()
-    if is_too_late(event, action):
+    if is_past_deadline(event, action):
         return EventEndedError()
     if event.status not in TRANSITIONS[action]:
         return InvalidTransitionError(STATUS_MESSAGES[event.status])
@@ -81,12 +81,12 @@ def find_refusal(event: Event, action: EventAction) -> ConflictError | None:
 
 
 def is_allowed(event: Event, action: EventAction) -> bool:
-    return find_refusal(event, action) is None
+    return find_action_error(event, action) is None
 
 
 def check_action(event: Event, action: EventAction) -> None:
-    if refusal := find_refusal(event, action):
-        raise refusal
+    if error := find_action_error(event, action):
+        raise error
 
 
 def apply_transition(event: Event, action: EventAction) -> None:

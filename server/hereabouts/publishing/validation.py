@@ -73,7 +73,7 @@ def check_publishable(event: Event, *, is_start_new: bool) -> None:
     )
 
 
-async def check_commitments(session: AsyncSession, event: Event, join_count: int) -> None:
+async def check_seats_and_draw(session: AsyncSession, event: Event, join_count: int) -> None:
     """Refuse values that conflict with the seats taken or with the event's open draw."""
     errors = {}
     if event.capacity is not None and event.capacity < join_count:

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from hereabouts.auth.dependencies import CurrentUser, OptionalUser
 from hereabouts.core.dependencies import DatabaseSession
@@ -31,15 +31,15 @@ async def get_own_reviews(
 
 @router.post(
     "/events/{id}/reviews",
-    status_code=status.HTTP_201_CREATED,
+    status_code=201,
     responses=declare_errors(
         EventNotFoundError, OwnEventError, NotAttendedError, AlreadyReviewedError
     ),
 )
 async def create_review(
-    event_id: PathId, values: ReviewInput, session: DatabaseSession, user: CurrentUser
+    event_id: PathId, body: ReviewInput, session: DatabaseSession, user: CurrentUser
 ) -> ReviewResponse:
-    review = await service.create_review(session, user, event_id, values)
+    review = await service.create_review(session, user, event_id, body)
     response = await queries.get_review(session, review.id)
     await session.commit()
     return response
@@ -47,9 +47,9 @@ async def create_review(
 
 @router.patch("/reviews/{id}", responses=declare_errors(ReviewNotFoundError))
 async def update_review(
-    review_id: PathId, values: ReviewUpdate, session: DatabaseSession, user: CurrentUser
+    review_id: PathId, body: ReviewUpdate, session: DatabaseSession, user: CurrentUser
 ) -> ReviewResponse:
-    await service.update_review(session, user, review_id, values)
+    await service.update_review(session, user, review_id, body)
     response = await queries.get_review(session, review_id)
     await session.commit()
     return response
@@ -57,7 +57,7 @@ async def update_review(
 
 @router.delete(
     "/reviews/{id}",
-    status_code=status.HTTP_204_NO_CONTENT,
+    status_code=204,
     responses=declare_errors(ReviewNotFoundError),
 )
 async def delete_review(review_id: PathId, session: DatabaseSession, user: CurrentUser) -> None:

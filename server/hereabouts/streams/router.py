@@ -2,7 +2,6 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from typing import Any
-from uuid import UUID
 
 from fastapi import APIRouter, FastAPI, Request
 from sse_starlette import EventSourceResponse, ServerSentEvent
@@ -10,6 +9,7 @@ from sse_starlette import EventSourceResponse, ServerSentEvent
 from hereabouts.auth.dependencies import CurrentUser, OptionalUser
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import declare_errors
+from hereabouts.core.path import PathId
 from hereabouts.draws.errors import DrawNotFoundError
 from hereabouts.draws.queries import get_visible_draw
 from hereabouts.streams.poller import StreamPoller
@@ -52,11 +52,11 @@ router = APIRouter(tags=["Streams"], lifespan=run_poller)
     responses=STREAM_RESPONSE | declare_errors(DrawNotFoundError),
 )
 async def stream_draw(
-    id: UUID, request: Request, session: DatabaseSession, viewer: OptionalUser
+    draw_id: PathId, request: Request, session: DatabaseSession, viewer: OptionalUser
 ) -> EventSourceResponse:
     """Send `{drawId, totalEntries, status}` on connection and after each change."""
-    await get_visible_draw(session, id, viewer)
-    return _create_response(request, Subscription(draw_ids={id}))
+    await get_visible_draw(session, draw_id, viewer)
+    return _create_response(request, Subscription(draw_ids={draw_id}))
 
 
 @router.get("/me/stream", response_class=EventSourceResponse, responses=STREAM_RESPONSE)

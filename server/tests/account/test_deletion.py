@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 import pytest
 from sqlalchemy import select, update
 
@@ -37,22 +35,25 @@ async def test_request_hides_the_profile_and_events(
     assert (await call_api(None, f"GET /events?lat={event.lat}&lng={event.lng}"))["items"] == []
 
 
-async def test_review_is_anonymized_at_once_and_loses_its_text_in_the_purge(
-    call_api, create_user, create_event, create_participation, run_purge
-):
-    user = await create_user()
-    event = await create_event(start_at=get_current_time() - timedelta(days=1))
-    await create_participation(user, event)
-    await call_api(user, f"POST /events/{event.id}/reviews", rating=4, text="Lovely")
-    reviews_route = f"GET /organizers/{event.organizer_id}/reviews"
+async def test_review_is_anonymized_at_once(call_api, user, organizer, create_review, list_reviews):
+    await create_review(organizer, user, text="Lovely")
 
     await call_api(user, DELETION_ROUTE)
-    [review] = (await call_api(None, reviews_route))["items"]
-    await run_purge()
-    [purged_review] = (await call_api(None, reviews_route))["items"]
 
+    [review] = await list_reviews(organizer)
     assert (review["author"], review["text"]) == (None, "Lovely")
-    assert (purged_review["rating"], purged_review["text"]) == (4, "")
+
+
+async def test_purge_removes_a_reviews_text_and_keeps_its_rating(
+    call_api, user, organizer, create_review, list_reviews, run_purge
+):
+    await create_review(organizer, user, rating=4, text="Lovely")
+    await call_api(user, DELETION_ROUTE)
+
+    await run_purge()
+
+    [review] = await list_reviews(organizer)
+    assert (review["rating"], review["text"]) == (4, "")
 
 
 async def test_repeated_request_queues_one_confirmation_mail(

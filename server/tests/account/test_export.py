@@ -56,3 +56,14 @@ async def test_export_holds_no_apple_refresh_token(client, authorize, create_use
     user = await create_user(apple_refresh_token="apple-secret")
 
     assert "apple-secret" not in (await fetch_export(client, authorize(user))).text
+
+
+async def test_export_withholds_the_seed_of_an_organizers_draw(
+    client, authorize, organizer, create_event, create_draw
+):
+    await create_draw(await create_event(organizer))
+
+    activity = (await fetch_export(client, authorize(organizer))).json()["activity"]
+
+    [draw] = activity["organizedDraws"]
+    assert not {"seed", "redemptionCode"} & draw.keys()

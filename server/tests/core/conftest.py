@@ -8,7 +8,7 @@ from sqlalchemy import select, text
 
 from hereabouts.auth.dependencies import CurrentUser, ModeratorUser, limit_rate
 from hereabouts.core.dependencies import DatabaseSession
-from hereabouts.core.pagination import Page, PageQuery, fetch_page
+from hereabouts.core.pagination import Page, PagedQuery, PageQuery
 from hereabouts.core.rate_limits import REPORT_RATE_LIMIT
 from hereabouts.core.schemas import Latitude, Schema, Text, TimeZoneName
 from hereabouts.main import create_app
@@ -42,9 +42,8 @@ def add_sample_routes(app):
 
     @app.get("/samples")
     async def list_samples(session: DatabaseSession, page: PageQuery) -> Page[str]:
-        result = await fetch_page(
-            session, select(User), page, sort_key=(User.created_at, User.id), descending=True
-        )
+        query = PagedQuery(select(User), (User.created_at, User.id), descending=True)
+        result = await query.fetch_page(session, page)
         names = [user.display_name for (user,) in result.rows]
         return Page(items=names, next_cursor=result.next_cursor)
 

@@ -1,7 +1,6 @@
 import os
 import signal
 import smtplib
-import socket
 import subprocess
 import sys
 import time
@@ -12,14 +11,11 @@ import httpx
 import psutil
 import pytest
 
+from tests.support.processes import find_free_port
+
 SERVER_DIRECTORY = Path(__file__).parents[2]
 COMMAND = [sys.executable, "-m", "dev"]
 TIMEOUT_SECONDS = 60
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
 
 
 def wait_until_healthy(api_url):

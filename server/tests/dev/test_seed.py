@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import pytest
-import time_machine
 from sqlalchemy import func, select
 
 from dev.app import create_dev_app
@@ -95,20 +94,26 @@ async def test_finished_draws_are_verifiable(run_seed, session):
         )
 
 
-async def test_seeding_a_month_later_moves_the_seed_and_keeps_new_rows(
-    run_seed, session, save_rows
-):
+async def test_seeding_a_month_later_moves_the_seed(run_seed, session, time_machine):
+    await run_seed()
+    time_machine.move_to(get_current_time() + timedelta(days=30))
+
+    await run_seed()
+
+    latest_view_time = await session.scalar(select(func.max(EventView.created_at)))
+    assert abs(get_current_time() - latest_view_time) < timedelta(days=1)
+    assert await count_live_events(session) >= 5
+
+
+async def test_seeding_again_keeps_new_rows(run_seed, session, save_rows, time_machine):
     await run_seed()
     favorite_key = {
         "user_id": build_seed_id("users", "moderator"),
         "event_id": build_seed_id("events", "Makers market"),
     }
     await save_rows(Favorite(**favorite_key))
+    time_machine.move_to(get_current_time() + timedelta(days=30))
 
-    with time_machine.travel(get_current_time() + timedelta(days=30)):
-        await run_seed()
+    await run_seed()
 
-        latest_view_time = await session.scalar(select(func.max(EventView.created_at)))
-        assert abs(get_current_time() - latest_view_time) < timedelta(days=1)
-        assert await count_live_events(session) >= 5
     assert await session.get(Favorite, favorite_key)

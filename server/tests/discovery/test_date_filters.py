@@ -3,7 +3,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from tests.support.discovery import list_feed_titles
+from tests.support.api import list_feed_titles
 
 TIME_ZONE = "America/Chicago"
 

@@ -5,7 +5,7 @@ import pytest
 from hereabouts.core.time import get_current_time
 from hereabouts.events.models import Announcement
 from hereabouts.follows.models import Follow
-from tests.support.discovery import get_json
+from tests.support.api import get_json
 
 
 @pytest.mark.parametrize(

@@ -3,7 +3,7 @@ from datetime import datetime
 import pytest
 
 from hereabouts.users.models import Block
-from tests.support.discovery import CHICAGO, get_json, list_feed_titles, list_titles
+from tests.support.api import CHICAGO, get_json, list_feed_titles, list_titles
 from tests.support.statements import record_statements
 
 KM_IN_DEGREES = 1 / 111.195

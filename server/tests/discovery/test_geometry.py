@@ -11,7 +11,7 @@ from sqlalchemy import insert
 from hereabouts.core.time import get_current_time
 from hereabouts.discovery.pins import MAX_PIN_COUNT
 from hereabouts.events.models import Event, EventCounters
-from tests.support.discovery import get_json, list_all_items
+from tests.support.api import get_json, list_all_items
 
 EARTH_RADIUS_KM = 6371.0088
 CENTERS = [(41.88, -87.63), (0, 0), (-16.5, 180), (65, -179.9), (90, 0), (-89.6, 120), (88.9, 179)]

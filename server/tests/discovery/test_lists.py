@@ -4,14 +4,9 @@ import pytest
 
 from hereabouts.core.time import get_current_time
 from hereabouts.users.models import Block
-from tests.support.discovery import list_all_items, list_titles
+from tests.support.api import list_all_items, list_titles
 
 LIST_PATHS = ["/me/favorites", "/me/participations"]
-
-
-@pytest.fixture
-async def user(create_user):
-    return await create_user()
 
 
 @pytest.fixture

@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from hereabouts.discovery.schemas import EventPinList
-from tests.support.discovery import get_json
+from tests.support.api import get_json
 
 VIEWPORT = {"west": -88, "south": 41, "east": -87, "north": 42}
 

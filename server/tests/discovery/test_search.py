@@ -1,7 +1,7 @@
 import pytest
 
 from hereabouts.discovery import search
-from tests.support.discovery import list_feed_titles
+from tests.support.api import list_feed_titles
 
 
 @pytest.fixture(params=["feed", "indexes"])

@@ -4,11 +4,6 @@ from hereabouts.draws.service import void_user_entries
 
 
 @pytest.fixture
-async def organizer(create_organizer):
-    return await create_organizer()
-
-
-@pytest.fixture
 async def event(create_event, organizer):
     return await create_event(organizer)
 

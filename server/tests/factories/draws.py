@@ -3,13 +3,13 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 
-from hereabouts.coins.models import CoinTransaction
 from hereabouts.core.time import get_current_time
-from hereabouts.draws.models import Draw, DrawEntry
+from hereabouts.draws.models import Draw
 from hereabouts.draws.tasks import close_due_draws
 from hereabouts.draws.winning_number import SEED_SIZE_BYTES, hash_seed
+from hereabouts.maintenance.reconciliation import find_discrepancies
 from hereabouts.users.models import User
 
 
@@ -101,18 +101,8 @@ def get_coin_balance(session_factory):
 
 @pytest.fixture
 def assert_totals_reconcile(session_factory):
-    """Assert that each balance equals its ledger sum and each draw total equals its entries."""
-    ledger_sum = select(func.coalesce(func.sum(CoinTransaction.amount), 0)).where(
-        CoinTransaction.user_id == User.id
-    )
-    entry_sum = select(func.coalesce(func.sum(DrawEntry.count), 0)).where(
-        DrawEntry.draw_id == Draw.id
-    )
-
-    async def assert_reconciled():
+    async def assert_no_discrepancies():
         async with session_factory() as session:
-            balances = await session.execute(select(User.coin_balance, ledger_sum.label("sum")))
-            totals = await session.execute(select(Draw.total_entries, entry_sum.label("sum")))
-        assert [pair for pair in (*balances, *totals) if pair[0] != pair[1]] == []
+            assert await find_discrepancies(session) == []
 
-    return assert_reconciled
+    return assert_no_discrepancies

@@ -6,11 +6,6 @@ from hereabouts.publishing import decisions
 
 
 @pytest.fixture
-async def organizer(create_organizer):
-    return await create_organizer()
-
-
-@pytest.fixture
 def post_event(client, authorize, organizer):
     """Create an event as `organizer`; by default a complete one in June 2035."""
 

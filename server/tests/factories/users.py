@@ -67,3 +67,13 @@ def authorize(settings):
         return {"Authorization": f"Bearer {token}"}
 
     return build_headers
+
+
+@pytest.fixture
+async def organizer(create_organizer):
+    return await create_organizer()
+
+
+@pytest.fixture
+async def user(create_user):
+    return await create_user()

@@ -7,11 +7,6 @@ from hereabouts.follows.service import remove_user_follows
 
 
 @pytest.fixture
-async def organizer(create_organizer):
-    return await create_organizer()
-
-
-@pytest.fixture
 def list_followed_names(client, authorize):
     async def list_names(user):
         response = await client.get("/me/follows", headers=authorize(user))

@@ -2,11 +2,6 @@ import pytest
 
 
 @pytest.fixture
-async def user(create_user):
-    return await create_user()
-
-
-@pytest.fixture
 def request_block(client, authorize, user):
     async def request(method, other_user):
         path = f"/users/{other_user.id}/block"

@@ -14,14 +14,6 @@ async def review_report(organizer, author, create_review, create_report):
     return await create_report("review", review["id"])
 
 
-@pytest.fixture
-def get_coin_balance(client, authorize):
-    async def get(user):
-        return (await client.get("/me", headers=authorize(user))).json()["coinBalance"]
-
-    return get
-
-
 async def test_dismissal_closes_every_report_and_keeps_the_review(
     organizer, review_report, create_report, decide_report, list_queue, list_reviews
 ):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.discovery import get_json
+from tests.support.api import get_json
 
 
 @pytest.fixture

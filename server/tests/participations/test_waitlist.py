@@ -8,7 +8,7 @@ from hereabouts.core.time import get_current_time
 from hereabouts.events.service import lock_event
 from hereabouts.participations.service import promote_waitlist, release_user_seat
 from hereabouts.users.models import User
-from tests.support.discovery import list_titles
+from tests.support.api import list_titles
 
 
 @pytest.fixture

@@ -24,6 +24,7 @@ PARTICIPANT_ROUTES = [
     ("DELETE", PARTICIPANTS_PATH + "/{userId}/check-in"),
 ]
 OWNER_ROUTES = [*EVENT_ROUTES, *PARTICIPANT_ROUTES, ("GET", "/organizers/{id}/dashboard")]
+PUBLIC_PROFILE_ROUTE = ("GET", "/organizers/{id}")
 ALL_ROUTES = [*OWN_ACCOUNT_ROUTES, *OWNER_ROUTES]
 
 
@@ -48,7 +49,9 @@ def send_request(client, authorize, create_user, create_participation):
 def test_table_lists_every_route():
     routes = [*publishing_router.routes, *organizers_router.routes]
 
-    assert {(method, route.path) for route in routes for method in route.methods} == set(ALL_ROUTES)
+    expected_routes = {*ALL_ROUTES, PUBLIC_PROFILE_ROUTE}
+
+    assert {(method, route.path) for route in routes for method in route.methods} == expected_routes
 
 
 @pytest.mark.parametrize("route", ALL_ROUTES, ids=" ".join)

@@ -7,11 +7,6 @@ from hereabouts.core.time import get_current_time
 
 
 @pytest.fixture
-async def user(create_user):
-    return await create_user()
-
-
-@pytest.fixture
 def list_reviewable_ids(client, authorize):
     async def list_ids(user, event):
         path = f"/organizers/{event.organizer_id}/own-reviews"

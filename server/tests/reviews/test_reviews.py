@@ -9,11 +9,6 @@ from tests.support.statements import record_statements
 
 
 @pytest.fixture
-async def organizer(create_organizer):
-    return await create_organizer()
-
-
-@pytest.fixture
 async def author(create_user):
     return await create_user(display_name="Zoë")
 

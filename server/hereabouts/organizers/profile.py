@@ -7,7 +7,7 @@ from hereabouts.core.public_url import get_public_base_url
 from hereabouts.follows.errors import OrganizerNotFoundError
 from hereabouts.follows.models import Follow
 from hereabouts.media.user_summary import build_user_summary
-from hereabouts.organizers.profile_schemas import OrganizerProfile
+from hereabouts.organizers.schemas import OrganizerProfile
 from hereabouts.users.models import Block, User, UserRole
 from hereabouts.users.rating import compute_average_rating
 from hereabouts.users.schemas import SocialLink
@@ -20,6 +20,10 @@ SELECT_PROFILE = select(
     .label("is_following"),
     exists().where(Block.blocker_id == VIEWER_ID, Block.blocked_id == User.id).label("is_blocked"),
 ).where(User.id == bindparam("organizer_id"), User.role == UserRole.ORGANIZER)
+
+
+def build_profile_url(organizer_id: UUID) -> str:
+    return f"{get_public_base_url()}/o/{organizer_id}"
 
 
 async def get_organizer_profile(
@@ -35,7 +39,7 @@ async def get_organizer_profile(
         **dict(build_user_summary(organizer)),
         bio=organizer.bio,
         social_links=[SocialLink.model_validate(link) for link in organizer.social_links],
-        share_url=f"{get_public_base_url()}/o/{organizer.id}",
+        share_url=build_profile_url(organizer.id),
         rating=compute_average_rating(organizer.rating_sum, organizer.review_count),
         review_count=organizer.review_count,
         follower_count=organizer.follower_count,
