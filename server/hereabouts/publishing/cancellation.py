@@ -3,6 +3,7 @@ from dataclasses import asdict
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hereabouts.draws.closing import close_due_event_draw
 from hereabouts.draws.service import cancel_event_draw
 from hereabouts.events.models import Event
 from hereabouts.events.public_values import clear_approved_values, get_public_values
@@ -19,7 +20,10 @@ def is_cancellable(event: Event) -> bool:
 
 
 async def cancel_event(session: AsyncSession, event: Event) -> None:
-    """Cancel the locked `event`, tell who joined or waits, and refund its open draw."""
+    """Cancel the locked `event`, notify its participants and waitlist, and refund its open draw."""
+    # Counters come before the draw in the lock order.
+    counters = await lock_counters(session, event.id)
+    await close_due_event_draw(session, event)
     apply_transition(event, EventAction.CANCEL)
     # An edit that awaits approval will never get it.
     values = get_public_values(event)
@@ -39,7 +43,6 @@ async def cancel_event(session: AsyncSession, event: Event) -> None:
             body=notices.format_start_and_venue(values),
         )
 
-    counters = await lock_counters(session, event.id)
     counters.waitlist_count = 0
     await session.execute(delete(WaitlistEntry).where(is_waiting))
     await cancel_event_draw(session, event.id)

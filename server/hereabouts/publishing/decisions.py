@@ -17,7 +17,7 @@ from hereabouts.notifications.mail import MailTemplate, queue_mail
 from hereabouts.participations.queries import select_joined_user_ids
 from hereabouts.publishing import notices
 from hereabouts.publishing.state_machine import EventAction, apply_transition
-from hereabouts.users.models import User
+from hereabouts.users.models import Block, User
 
 
 def describe_change(old: ReviewedValues, new: ReviewedValues) -> str | None:
@@ -36,8 +36,11 @@ async def notify_change(session: AsyncSession, event: Event, old_values: Reviewe
     change = describe_change(old_values, new_values)
     if change is None:
         return
+    blocker_ids = select(Block.blocker_id).where(Block.blocked_id == event.organizer_id)
     saving_user_ids = select(Favorite.user_id).where(
-        Favorite.event_id == event.id, Favorite.user_id != event.organizer_id
+        Favorite.event_id == event.id,
+        Favorite.user_id != event.organizer_id,
+        Favorite.user_id.not_in(blocker_ids),
     )
     user_ids = select_joined_user_ids(event.id).union(saving_user_ids).subquery()
     await notices.notify_users(

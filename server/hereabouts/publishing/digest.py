@@ -4,12 +4,13 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hereabouts.core.time import get_current_time
 from hereabouts.events.models import Event, EventStatus
 from hereabouts.events.public_values import PUBLIC_END_AT, PUBLIC_START_AT, PUBLIC_TITLE
+from hereabouts.follows.models import Follow
 from hereabouts.notifications.models import (
     Notification,
     NotificationTarget,
@@ -17,7 +18,7 @@ from hereabouts.notifications.models import (
     PushStatus,
 )
 from hereabouts.notifications.service import NotificationContent, create_notifications
-from hereabouts.users.models import User
+from hereabouts.users.models import IS_ACTIVE_USER, User
 
 USER_BATCH_SIZE = 1000
 MAX_NAMED_EVENTS = 3
@@ -49,14 +50,12 @@ async def send_digest_batch(session: AsyncSession) -> bool:
         .returning(Notification.user_id, Notification.ref_id)
         .cte()
     )
-    is_attendable = (
-        (Event.status != EventStatus.CANCELLED)
-        & (now < PUBLIC_END_AT)
-        & User.suspended_at.is_(None)
-        & User.deletion_requested_at.is_(None)
+    is_still_followed = exists().where(
+        Follow.follower_id == claimed.c.user_id, Follow.organizer_id == Event.organizer_id
     )
+    is_attendable = (Event.status != EventStatus.CANCELLED) & (now < PUBLIC_END_AT) & IS_ACTIVE_USER
     result = await session.execute(
-        select(claimed.c.user_id, PUBLIC_TITLE, is_attendable)
+        select(claimed.c.user_id, PUBLIC_TITLE, is_still_followed & is_attendable)
         .select_from(claimed)
         .join(Event, Event.id == claimed.c.ref_id)
         .join(User, User.id == Event.organizer_id)

@@ -15,6 +15,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sse_starlette import ServerSentEvent
 
+from hereabouts.auth.models import TokenFamily
 from hereabouts.core.database import SessionFactory
 from hereabouts.core.schemas import Schema
 from hereabouts.core.time import get_current_time
@@ -23,6 +24,7 @@ from hereabouts.draws.schemas import DrawTotals
 from hereabouts.draws.status import get_draw_status
 from hereabouts.notifications.push import list_due_pushes
 from hereabouts.streams.subscription import StreamMessage, Subscription
+from hereabouts.users.models import IS_ACTIVE_USER, User
 
 DRAW_POLL_INTERVAL_SECONDS = 0.1
 USER_POLL_INTERVAL_SECONDS = 1.0
@@ -32,6 +34,15 @@ RESOLVED_DRAW_RETENTION = timedelta(minutes=1)
 
 SELECT_DRAW_TOTALS = select(Draw.id, Draw.total_entries, Draw.status, Draw.closes_at).where(
     Draw.id == any_(bindparam("draw_ids", type_=ARRAY(Uuid)))
+)
+SELECT_ACTIVE_FAMILY_IDS = (
+    select(TokenFamily.id)
+    .join(User)
+    .where(
+        TokenFamily.id == any_(bindparam("family_ids", type_=ARRAY(Uuid))),
+        TokenFamily.revoked_at.is_(None),
+        IS_ACTIVE_USER,
+    )
 )
 SELECT_ENTERED_DRAW_IDS = (
     select(DrawEntry.user_id, DrawEntry.draw_id)
@@ -96,11 +107,7 @@ class StreamPoller:
                 subscription.publish_message(message)
 
     async def _poll_users(self, session: AsyncSession) -> None:
-        user_ids = {
-            subscription: subscription.user_id
-            for subscription in self.subscriptions
-            if subscription.user_id
-        }
+        user_ids = await self._authenticate_subscriptions(session)
         if not user_ids:
             return
 
@@ -117,3 +124,25 @@ class StreamPoller:
             subscription.draw_ids = draw_ids_by_user_id[user_id]
             for push in pushes_by_user_id.get(user_id, []):
                 subscription.publish_message(encode_message(push.id, push, "notification"))
+
+    async def _authenticate_subscriptions(self, session: AsyncSession) -> dict[Subscription, UUID]:
+        """Close the streams of signed-out and inactive users, and map the others to user ids."""
+        claims_by_subscription = {
+            subscription: subscription.claims
+            for subscription in self.subscriptions
+            if subscription.claims
+        }
+        if not claims_by_subscription:
+            return {}
+        family_ids = [claims.family_id for claims in claims_by_subscription.values()]
+        active_ids = set(
+            await session.scalars(SELECT_ACTIVE_FAMILY_IDS, {"family_ids": family_ids})
+        )
+
+        user_ids = {}
+        for subscription, claims in claims_by_subscription.items():
+            if claims.family_id in active_ids:
+                user_ids[subscription] = claims.user_id
+            else:
+                subscription.close()
+        return user_ids

@@ -3,10 +3,10 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from typing import Any
 
-from fastapi import APIRouter, FastAPI, Request
+from fastapi import APIRouter, Depends, FastAPI, Request
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
-from hereabouts.auth.dependencies import CurrentUser, OptionalUser
+from hereabouts.auth.dependencies import CurrentClaims, OptionalUser, get_current_user
 from hereabouts.core.dependencies import DatabaseSession
 from hereabouts.core.errors import declare_errors
 from hereabouts.core.path import PathId
@@ -59,10 +59,15 @@ async def stream_draw(
     return _create_response(request, Subscription(draw_ids={draw_id}))
 
 
-@router.get("/me/stream", response_class=EventSourceResponse, responses=STREAM_RESPONSE)
-async def stream_user_updates(request: Request, user: CurrentUser) -> EventSourceResponse:
+@router.get(
+    "/me/stream",
+    response_class=EventSourceResponse,
+    responses=STREAM_RESPONSE,
+    dependencies=[Depends(get_current_user)],
+)
+async def stream_user_updates(request: Request, claims: CurrentClaims) -> EventSourceResponse:
     """Send the totals of the user's open draws, and each due push as a `notification` event."""
-    return _create_response(request, Subscription(user_id=user.id))
+    return _create_response(request, Subscription(claims=claims))
 
 
 def _create_response(request: Request, subscription: Subscription) -> EventSourceResponse:

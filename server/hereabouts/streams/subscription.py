@@ -4,6 +4,8 @@ import asyncio
 from dataclasses import dataclass, field
 from uuid import UUID
 
+from hereabouts.auth.access_tokens import AccessClaims
+
 
 @dataclass(frozen=True, slots=True)
 class StreamMessage:
@@ -17,7 +19,8 @@ class StreamMessage:
 class Subscription:
     """Buffers only the newest message per key, so a slow client cannot grow the buffer."""
 
-    user_id: UUID | None = None
+    # Set for a user's own stream.
+    claims: AccessClaims | None = None
     draw_ids: set[UUID] = field(default_factory=set)
     _latest_payloads: dict[UUID, bytes] = field(default_factory=dict)
     _pending_payloads: dict[UUID, bytes] = field(default_factory=dict)

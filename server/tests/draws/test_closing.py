@@ -115,6 +115,17 @@ async def test_edit_after_closes_at_does_not_cancel_a_draw_that_the_job_has_not_
     assert (await get_draw(draw))["status"] == "drawn"
 
 
+async def test_cancellation_after_closes_at_does_not_refund_a_draw_that_the_job_has_not_reached(
+    event, draw, create_entrant, expire_draw, cancel_event, get_draw
+):
+    await create_entrant(draw)
+    await expire_draw(draw)
+
+    (await cancel_event(event)).raise_for_status()
+
+    assert (await get_draw(draw))["status"] == "drawn"
+
+
 async def test_cancelling_the_event_refunds_each_entrant_once(
     event,
     draw,

@@ -78,6 +78,27 @@ async def test_approved_change_reaches_who_joined_or_saved_once(
         assert [notice["title"] for notice in await list_notifications(user)] == expected_titles
 
 
+async def test_approved_change_is_not_announced_to_a_saver_who_blocked_the_organizer(
+    client,
+    authorize,
+    user,
+    organizer,
+    create_event,
+    create_favorite,
+    patch_event,
+    decide_event,
+    list_notifications,
+):
+    event = await create_event(organizer)
+    await create_favorite(user, event)
+    await client.post(f"/users/{organizer.id}/block", headers=authorize(user))
+    await patch_event(event.id, venueName="New")
+
+    await decide_event(event.id)
+
+    assert await list_notifications(user) == []
+
+
 async def test_unlisting_an_organizers_events_is_reversible(
     client, session, organizer, create_event
 ):

@@ -4,7 +4,6 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from sqlalchemy import select
 
-from hereabouts.follows.models import Follow
 from hereabouts.notifications.models import Notification, PushStatus
 from hereabouts.publishing.tasks import fan_out_new_events, send_digests
 
@@ -20,10 +19,10 @@ def start_at_noon(time_machine):
 
 
 @pytest.fixture
-def create_follower(organizer, create_user, save_rows):
+def create_follower(organizer, create_user, post_follow):
     async def create(**values):
         user = await create_user(**values)
-        await save_rows(Follow(follower_id=user.id, organizer_id=organizer.id))
+        await post_follow(user, organizer)
         return user
 
     return create
@@ -154,6 +153,26 @@ async def test_digest_omits_cancelled_and_ended_events(
     assert (await list_pushes(follower))[3:] == [
         ("1 more event from organizers you follow", "Event 5")
     ]
+
+
+async def test_digest_omits_an_organizer_whom_the_follower_has_blocked(
+    client,
+    authorize,
+    time_machine,
+    organizer,
+    create_follower,
+    publish_events,
+    run_job,
+    list_pushes,
+):
+    follower = await create_follower()
+    await publish_events(4)
+    await client.post(f"/users/{organizer.id}/block", headers=authorize(follower))
+
+    time_machine.move_to(DIGEST_TIME)
+    await run_job(send_digests)
+
+    assert len(await list_pushes(follower)) == 3
 
 
 async def test_no_digest_is_sent_when_nothing_remains(

@@ -1,10 +1,15 @@
 import asyncio
 from uuid import uuid4
 
+import pytest
+from sqlalchemy import update
+
+from hereabouts.auth.models import TokenFamily
 from hereabouts.core.time import get_current_time
 from hereabouts.notifications.models import PushStatus
 from hereabouts.streams import router
 from hereabouts.streams.subscription import StreamMessage, Subscription
+from hereabouts.users.models import User
 
 
 def build_totals(draw, total_entries, status="open"):
@@ -64,6 +69,18 @@ async def test_user_stream_sends_each_own_push_once(open_stream, create_user, cr
         events.append((name, data["title"]))
 
     assert events == [("notification", "First"), ("notification", "Second")]
+
+
+@pytest.mark.parametrize(
+    "column", [TokenFamily.revoked_at, User.suspended_at, User.deletion_requested_at], ids=str
+)
+async def test_user_stream_ends_when_its_session_does(session_factory, open_stream, user, column):
+    stream = await open_stream("/me/stream", user)
+
+    async with session_factory.begin() as session:
+        await session.execute(update(column.class_).values({column: get_current_time()}))
+
+    assert await stream.read_event() == ("reconnect", {})
 
 
 async def test_user_stream_needs_a_token(client):
