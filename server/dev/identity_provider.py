@@ -43,12 +43,12 @@ class LocalIdentityProvider:
     def __init__(self) -> None:
         self.key_id = secrets.token_hex(8)
         private_key = rsa.generate_private_key(public_exponent=65537, key_size=2048)
-        self._signing_key = jwk.construct(_serialize_key(private_key), SIGNING_ALGORITHM)
+        self._signing_key = jwk.construct(serialize_key(private_key), SIGNING_ALGORITHM)
         self.apple_config = apple.AppleConfig(
             bundle_id=CLIENT_ID,
             team_id="local-team",
             key_id="local-key",
-            private_key=_serialize_key(ec.generate_private_key(ec.SECP256R1())),
+            private_key=serialize_key(ec.generate_private_key(ec.SECP256R1())),
         )
         self.identity_providers = self.create_providers(httpx.MockTransport(self.serve_keys))
         self.router = APIRouter(include_in_schema=False)
@@ -104,7 +104,7 @@ def build_claims(provider: AuthProvider, subject: str, nonce: str) -> dict[str, 
     }
 
 
-def _serialize_key(private_key: rsa.RSAPrivateKey | ec.EllipticCurvePrivateKey) -> str:
+def serialize_key(private_key: rsa.RSAPrivateKey | ec.EllipticCurvePrivateKey) -> str:
     return private_key.private_bytes(
         serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
     ).decode()

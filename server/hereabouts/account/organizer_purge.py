@@ -23,13 +23,13 @@ async def anonymize_organizer_content(session: AsyncSession, organizer_id: UUID)
     if not event_ids:
         return
     # Digests are found by title, so they go before the titles do.
-    await _delete_notifications(session, event_ids)
-    await _anonymize_events(session, event_ids)
-    await _anonymize_draws(session, event_ids)
+    await delete_notifications(session, event_ids)
+    await anonymize_events(session, event_ids)
+    await anonymize_draws(session, event_ids)
     await session.execute(delete(Announcement).where(Announcement.event_id.in_(event_ids)))
 
 
-async def _delete_notifications(session: AsyncSession, event_ids: list[UUID]) -> None:
+async def delete_notifications(session: AsyncSession, event_ids: list[UUID]) -> None:
     """Delete other users' notifications that quote the organizer's name, events or messages."""
     event_notification = aliased(Notification)
     recipient_ids = select(event_notification.user_id).where(
@@ -48,7 +48,7 @@ async def _delete_notifications(session: AsyncSession, event_ids: list[UUID]) ->
     await session.execute(delete(Notification).where(Notification.ref_id.in_(event_ids)))
 
 
-async def _anonymize_events(session: AsyncSession, event_ids: list[UUID]) -> None:
+async def anonymize_events(session: AsyncSession, event_ids: list[UUID]) -> None:
     await session.execute(
         update(Event)
         .where(Event.id.in_(event_ids))
@@ -68,7 +68,7 @@ async def _anonymize_events(session: AsyncSession, event_ids: list[UUID]) -> Non
     )
 
 
-async def _anonymize_draws(session: AsyncSession, event_ids: list[UUID]) -> None:
+async def anonymize_draws(session: AsyncSession, event_ids: list[UUID]) -> None:
     await session.execute(
         update(Draw)
         .where(Draw.event_id.in_(event_ids))

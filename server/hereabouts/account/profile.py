@@ -44,7 +44,7 @@ async def update_profile(session: AsyncSession, user_id: UUID, changes: UserUpda
         raise InvalidFieldsError({"socialLinks": "Only organizers can add links."})
 
     if "photo_url" in changes.model_fields_set:
-        user.photo_key = await _resolve_photo_key(session, user_id, changes.photo_url)
+        user.photo_key = await resolve_photo_key(session, user_id, changes.photo_url)
     if "bio" in changes.model_fields_set:
         user.bio = changes.bio or None
     if "city" in changes.model_fields_set:
@@ -56,7 +56,7 @@ async def update_profile(session: AsyncSession, user_id: UUID, changes: UserUpda
     if changes.social_links is not None:
         user.social_links = [link.model_dump() for link in changes.social_links]
     if changes.notify_prefs is not None:
-        _apply_notify_prefs(user, changes.notify_prefs)
+        apply_notify_prefs(user, changes.notify_prefs)
 
     user.profile_complete = bool(user.photo_key and user.bio and user.categories)
     if user.profile_complete:
@@ -72,14 +72,14 @@ async def grant_organizer_role(session: AsyncSession, user_id: UUID) -> User:
     return user
 
 
-async def _resolve_photo_key(session: AsyncSession, user_id: UUID, url: str | None) -> str | None:
+async def resolve_photo_key(session: AsyncSession, user_id: UUID, url: str | None) -> str | None:
     if url is None:
         return None
     [key] = await resolve_media_keys(session, user_id, [url], field_name="photoUrl")
     return key
 
 
-def _apply_notify_prefs(user: User, changes: NotifyPrefsUpdate) -> None:
+def apply_notify_prefs(user: User, changes: NotifyPrefsUpdate) -> None:
     if changes.new_events is not None:
         user.notify_new_events = changes.new_events
     if changes.draws is not None:

@@ -94,11 +94,11 @@ async def purge_user(session: AsyncSession, media_directory: Path, user_id: UUID
         .where(ModerationDecision.target_user_id == user_id)
         .values(reason="")
     )
-    _anonymize_user(user)
+    anonymize_user(user)
     await delete_uploads(session, media_directory, MediaFile.owner_id == user_id)
 
 
-def _anonymize_user(user: User) -> None:
+def anonymize_user(user: User) -> None:
     user.display_name = FORMER_MEMBER_NAME
     user.photo_key = user.bio = user.city = None
     user.categories = []

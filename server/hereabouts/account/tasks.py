@@ -29,12 +29,12 @@ logger = structlog.stdlib.get_logger()
 @jobs.schedule(timedelta(seconds=5))
 async def process_deletion_requests(context: JobContext) -> None:
     async def process_request(user_id: UUID) -> None:
-        await _release_user_activity(context.session, user_id)
+        await release_user_activity(context.session, user_id)
         await context.session.execute(
             update(User).where(User.id == user_id).values(deletion_processed_at=get_current_time())
         )
 
-    await _process_deleted_users(
+    await process_deleted_users(
         context.session, User.deletion_processed_at.is_(None), process_request
     )
 
@@ -51,7 +51,7 @@ async def revoke_apple_grants(context: JobContext) -> None:
             await apple.revoke_grant(AppleGrant(user.apple_refresh_token, user.apple_client_id))
         user.apple_refresh_token = user.apple_client_id = None
 
-    await _process_deleted_users(
+    await process_deleted_users(
         context.session, User.apple_refresh_token.is_not(None), revoke_grant
     )
 
@@ -62,17 +62,17 @@ async def purge_deleted_accounts(context: JobContext) -> None:
 
     async def purge_account(user_id: UUID) -> None:
         # Covers a request that was authenticated before the deletion and committed after it.
-        await _release_user_activity(session, user_id)
+        await release_user_activity(session, user_id)
         await purge.purge_event_activity(session, user_id)
         # Releases the counters, which must not be held while events are locked.
         await session.commit()
         await purge.purge_user(session, context.settings.media_directory, user_id)
 
     is_due = User.deletion_requested_at <= get_current_time() - PURGE_DELAY
-    await _process_deleted_users(session, is_due, purge_account)
+    await process_deleted_users(session, is_due, purge_account)
 
 
-async def _release_user_activity(session: AsyncSession, user_id: UUID) -> None:
+async def release_user_activity(session: AsyncSession, user_id: UUID) -> None:
     """Commit once per event, so that no transaction holds the locks of two events."""
     await void_user_entries(session, user_id)
     await session.commit()
@@ -86,7 +86,7 @@ async def _release_user_activity(session: AsyncSession, user_id: UUID) -> None:
     await session.commit()
 
 
-async def _process_deleted_users(
+async def process_deleted_users(
     session: AsyncSession,
     condition: ColumnElement[bool],
     process_user: Callable[[UUID], Awaitable[None]],

@@ -28,26 +28,26 @@ async def start_token_family(session: AsyncSession, settings: Settings, user: Us
     family = TokenFamily(user_id=user.id)
     session.add(family)
     await session.flush()
-    return _issue_tokens(session, settings, family, parent_id=None)
+    return issue_tokens(session, settings, family, parent_id=None)
 
 
 async def rotate_refresh_token(
     session: AsyncSession, settings: Settings, refresh_token: str
 ) -> TokenPair | None:
     """Return None when `refresh_token` is refused. The caller commits in both cases."""
-    row = await _lock_token_family(session, refresh_token)
+    row = await lock_token_family(session, refresh_token)
     if row is None:
         return None
     token, family, user = row
     now = get_current_time()
     if token.expires_at <= now or not user.is_active:
         return None
-    if await _is_superseded(session, token):
+    if await is_superseded(session, token):
         family.revoked_at = now
         return None
 
     token.used_at = now
-    return _issue_tokens(session, settings, family, parent_id=token.id)
+    return issue_tokens(session, settings, family, parent_id=token.id)
 
 
 async def revoke_token_family(session: AsyncSession, refresh_token: str) -> None:
@@ -55,7 +55,7 @@ async def revoke_token_family(session: AsyncSession, refresh_token: str) -> None
     family = await session.scalar(
         select(TokenFamily)
         .join(RefreshToken)
-        .where(RefreshToken.token_hash == _hash_token(refresh_token))
+        .where(RefreshToken.token_hash == hash_token(refresh_token))
         .where(TokenFamily.revoked_at.is_(None))
     )
     if family is not None:
@@ -73,11 +73,11 @@ async def revoke_user_tokens(session: AsyncSession, user_id: UUID) -> None:
     )
 
 
-def _hash_token(refresh_token: str) -> str:
+def hash_token(refresh_token: str) -> str:
     return hashlib.sha256(refresh_token.encode()).hexdigest()
 
 
-def _issue_tokens(
+def issue_tokens(
     session: AsyncSession, settings: Settings, family: TokenFamily, parent_id: UUID | None
 ) -> TokenPair:
     refresh_token = secrets.token_urlsafe(32)
@@ -85,7 +85,7 @@ def _issue_tokens(
         RefreshToken(
             family_id=family.id,
             parent_id=parent_id,
-            token_hash=_hash_token(refresh_token),
+            token_hash=hash_token(refresh_token),
             expires_at=get_current_time() + REFRESH_TOKEN_LIFETIME,
         )
     )
@@ -93,14 +93,14 @@ def _issue_tokens(
     return TokenPair(access_token=access_token, refresh_token=refresh_token)
 
 
-async def _lock_token_family(
+async def lock_token_family(
     session: AsyncSession, refresh_token: str
 ) -> tuple[RefreshToken, TokenFamily, User] | None:
     result = await session.execute(
         select(RefreshToken, TokenFamily, User)
         .join(TokenFamily, TokenFamily.id == RefreshToken.family_id)
         .join(User, User.id == TokenFamily.user_id)
-        .where(RefreshToken.token_hash == _hash_token(refresh_token))
+        .where(RefreshToken.token_hash == hash_token(refresh_token))
         .where(TokenFamily.revoked_at.is_(None))
         .with_for_update(key_share=True, of=TokenFamily)
     )
@@ -108,7 +108,7 @@ async def _lock_token_family(
     return None if row is None else (row.RefreshToken, row.TokenFamily, row.User)
 
 
-async def _is_superseded(session: AsyncSession, token: RefreshToken) -> bool:
+async def is_superseded(session: AsyncSession, token: RefreshToken) -> bool:
     """Report whether a successor of `token`, or another successor of its parent, was used."""
     condition = exists().where(
         RefreshToken.parent_id.in_([token.id, token.parent_id]),

@@ -24,7 +24,7 @@ async def sign_in_user(
     session: AsyncSession, provider: AuthProvider, identity: VerifiedIdentity, time_zone: str | None
 ) -> tuple[User, bool]:
     """Return the user with this identity, and whether this call created it."""
-    if await _has_suspended_deleted_account(session, provider, identity.subject):
+    if await has_suspended_deleted_account(session, provider, identity.subject):
         raise AccountSuspendedError
 
     new_user_id = uuid4()
@@ -56,7 +56,7 @@ async def sign_in_user(
     return user, user.id == new_user_id
 
 
-async def _has_suspended_deleted_account(
+async def has_suspended_deleted_account(
     session: AsyncSession, provider: AuthProvider, subject: str
 ) -> bool:
     condition = exists().where(

@@ -36,7 +36,7 @@ async def ensure_current_day(session: AsyncSession, user: User) -> ChallengeDay:
     )
     day = await session.get_one(ChallengeDay, user.id, populate_existing=True)
 
-    await _create_challenges(session, day.active_date)
+    await create_challenges(session, day.active_date)
     await session.execute(
         delete(CountedAction).where(
             CountedAction.user_id == user.id, CountedAction.active_date < day.active_date
@@ -45,7 +45,7 @@ async def ensure_current_day(session: AsyncSession, user: User) -> ChallengeDay:
     return day
 
 
-async def _create_challenges(session: AsyncSession, active_date: date) -> None:
+async def create_challenges(session: AsyncSession, active_date: date) -> None:
     rows = [
         asdict(template) | {"active_date": active_date} for template in get_templates(active_date)
     ]

@@ -91,7 +91,7 @@ async def list_challenges(session: AsyncSession, user: User) -> ChallengeList:
     parameters = {
         "user_id": user.id,
         "active_date": day.active_date,
-        "share_ref_id": _build_share_source(day.active_date).ref_id,
+        "share_ref_id": build_share_source(day.active_date).ref_id,
     }
     rows = (await session.execute(SELECT_CHALLENGES_WITH_PROGRESS, parameters)).all()
     return ChallengeList(
@@ -127,9 +127,9 @@ async def award_app_share(session: AsyncSession, user: User) -> int:
     """Credit the share reward once a day and return the amount, which is 0 for a repeat."""
     await lock_user(session, user.id)
     day = await ensure_current_day(session, user)
-    source = _build_share_source(day.active_date)
+    source = build_share_source(day.active_date)
     return await coins.credit_coins(session, user.id, coins.SHARE_APP_REWARD, source)
 
 
-def _build_share_source(active_date: date) -> coins.CoinSource:
+def build_share_source(active_date: date) -> coins.CoinSource:
     return coins.CoinSource(CoinReason.SHARE_APP, active_date.isoformat(), "Shared Hereabouts")

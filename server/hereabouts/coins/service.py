@@ -31,7 +31,7 @@ PROFILE_REWARD = 50
 SHARE_APP_REWARD = 10
 
 
-def _build_ledger_insert(user_id: ColumnElement[UUID], amount: ColumnElement[int]) -> Insert:
+def build_ledger_insert(user_id: ColumnElement[UUID], amount: ColumnElement[int]) -> Insert:
     """Build an insert of one row per user, which takes `CoinSource.build_parameters()`."""
     values = {
         "id": func.gen_random_uuid(),
@@ -69,7 +69,7 @@ DEBITED_USER = (
 )
 # One statement, because a draw's lock is held while it runs.
 DEBIT_COINS = select(DEBITED_USER.c.coin_balance).add_cte(
-    _build_ledger_insert(DEBITED_USER.c.id, -bindparam("cost", type_=Integer)).cte("ledger_row")
+    build_ledger_insert(DEBITED_USER.c.id, -bindparam("cost", type_=Integer)).cte("ledger_row")
 )
 
 
@@ -135,7 +135,7 @@ async def credit_coins_in_bulk(
     )
     # The session would read the parameters as the values of one row.
     connection = await session.connection()
-    await connection.execute(_build_ledger_insert(user_id, amount), source.build_parameters())
+    await connection.execute(build_ledger_insert(user_id, amount), source.build_parameters())
     await session.execute(
         update(User).where(User.id == user_id).values(coin_balance=User.coin_balance + amount)
     )

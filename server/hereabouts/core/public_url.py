@@ -2,13 +2,13 @@
 
 from contextvars import ContextVar
 
-_public_base_url: ContextVar[str] = ContextVar("public_base_url")
+current_base_url: ContextVar[str] = ContextVar("public_base_url")
 
 
 def set_public_base_url(url: str) -> None:
-    _public_base_url.set(url)
+    current_base_url.set(url)
 
 
 def get_public_base_url() -> str:
     """Return the base URL, which has no trailing slash."""
-    return _public_base_url.get()
+    return current_base_url.get()

@@ -26,7 +26,7 @@ async def close_next_due_draw(session: AsyncSession) -> bool:
     if draw is None:
         return False
     event = await session.get_one(Event, draw.event_id, populate_existing=True)
-    await _close_draw(session, draw, event)
+    await close_draw(session, draw, event)
     return True
 
 
@@ -43,10 +43,10 @@ async def close_due_event_draw(session: AsyncSession, locked_event: Event) -> No
         )
     )
     if draw:
-        await _close_draw(session, draw, locked_event)
+        await close_draw(session, draw, locked_event)
 
 
-async def _close_draw(session: AsyncSession, draw: Draw, event: Event) -> None:
+async def close_draw(session: AsyncSession, draw: Draw, event: Event) -> None:
     organizer = await session.get_one(User, event.organizer_id)
     if event.status != EventStatus.PUBLISHED or not organizer.is_active:
         await cancel_draw(session, draw.id, DrawCancelReason.EVENT_NOT_PUBLISHED)
@@ -63,7 +63,7 @@ async def _close_draw(session: AsyncSession, draw: Draw, event: Event) -> None:
         await cancel_draw(session, draw.id, DrawCancelReason.NO_ENTRIES)
         return
 
-    winner = await _get_number_owner(session, draw, winning_number)
+    winner = await get_number_owner(session, draw, winning_number)
     draw.status = DrawStatus.DRAWN
     draw.winning_number = winning_number
     draw.winner_user_id = winner.id
@@ -72,7 +72,7 @@ async def _close_draw(session: AsyncSession, draw: Draw, event: Event) -> None:
     await notify_result(session, draw, event, winner)
 
 
-async def _get_number_owner(session: AsyncSession, draw: Draw, number: int) -> User:
+async def get_number_owner(session: AsyncSession, draw: Draw, number: int) -> User:
     owners = await session.scalars(
         select(User)
         .join(DrawEntry, DrawEntry.user_id == User.id)

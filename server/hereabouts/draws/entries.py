@@ -84,11 +84,11 @@ async def enter_draw(
         if (entry.draw_id, entry.count) != (draw_id, request.count):
             raise errors.IdempotencyKeyReusedError
         await session.refresh(user, ["coin_balance"])
-        return _build_receipt(draw, entry, draw.total_entries, user.coin_balance)
+        return build_receipt(draw, entry, draw.total_entries, user.coin_balance)
 
-    _check_entrant(user, organizer_id)
-    _check_draw_is_open(draw, is_event_listed)
-    _check_request(draw, request, entry_count)
+    check_entrant(user, organizer_id)
+    check_draw_is_open(draw, is_event_listed)
+    check_request(draw, request, entry_count)
 
     entry = DrawEntry(
         id=uuid4(),
@@ -107,17 +107,17 @@ async def enter_draw(
     # The key was used at the same moment in another draw, whose lock is not held here.
     if total_entries is None:
         raise errors.IdempotencyKeyReusedError
-    return _build_receipt(draw, entry, total_entries, balance)
+    return build_receipt(draw, entry, total_entries, balance)
 
 
-def _check_entrant(user: User, organizer_id: UUID) -> None:
+def check_entrant(user: User, organizer_id: UUID) -> None:
     if user.role == UserRole.MODERATOR:
         raise errors.ModeratorEntryError
     if user.id == organizer_id:
         raise OwnEventError("You can't enter your own draw.")
 
 
-def _check_draw_is_open(draw: Draw, is_event_listed: bool) -> None:
+def check_draw_is_open(draw: Draw, is_event_listed: bool) -> None:
     status = get_draw_status(draw.status, draw.closes_at, get_current_time())
     if status == DrawStatus.CANCELLED:
         raise errors.DrawNotOpenError("This draw was cancelled.")
@@ -127,7 +127,7 @@ def _check_draw_is_open(draw: Draw, is_event_listed: bool) -> None:
         raise errors.DrawNotOpenError("This draw is paused while its event is being reviewed.")
 
 
-def _check_request(draw: Draw, request: DrawEntryRequest, entry_count: int) -> None:
+def check_request(draw: Draw, request: DrawEntryRequest, entry_count: int) -> None:
     if entry_count == 0 and not request.rules_accepted:
         raise errors.RulesNotAcceptedError
     if request.entry_cost not in (None, draw.entry_cost):
@@ -139,7 +139,7 @@ def _check_request(draw: Draw, request: DrawEntryRequest, entry_count: int) -> N
         )
 
 
-def _build_receipt(
+def build_receipt(
     draw: Draw, entry: DrawEntry, total_entries: int, coin_balance: int
 ) -> DrawEntryReceipt:
     return DrawEntryReceipt(

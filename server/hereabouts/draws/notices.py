@@ -28,19 +28,19 @@ async def notify_result(session: AsyncSession, draw: Draw, event: Event, winner:
     await create_notifications(
         session,
         [winner.id],
-        _build_content(draw, "You won!", f"You won “{draw.prize}”. Your prize code is ready."),
+        build_content(draw, "You won!", f"You won “{draw.prize}”. Your prize code is ready."),
     )
     await create_notifications(
         session,
-        _select_entrant_ids(draw).where(DrawEntry.user_id != winner.id),
-        _build_content(
+        select_entrant_ids(draw).where(DrawEntry.user_id != winner.id),
+        build_content(
             draw, "Not this time", f"Entry {draw.winning_number} won the draw for “{draw.prize}”."
         ),
     )
     await create_notifications(
         session,
         [event.organizer_id],
-        _build_content(
+        build_content(
             draw,
             "Your draw has a winner",
             f"Entry {draw.winning_number} won “{draw.prize}” at {event_title}.",
@@ -59,21 +59,21 @@ async def notify_result(session: AsyncSession, draw: Draw, event: Event, winner:
 async def notify_cancellation(session: AsyncSession, draw: Draw, reason: DrawCancelReason) -> None:
     body = f"The draw for “{draw.prize}” was cancelled because {CANCEL_EXPLANATIONS[reason]}."
     await create_notifications(
-        session, _select_entrant_ids(draw), _build_content(draw, "Your coins are back", body)
+        session, select_entrant_ids(draw), build_content(draw, "Your coins are back", body)
     )
     if reason in ORGANIZER_NOTICE_REASONS:
         await create_notifications(
             session,
             select(Event.organizer_id).where(Event.id == draw.event_id),
-            _build_content(draw, "Your draw was cancelled", body, NotificationTarget.EVENT_MANAGE),
+            build_content(draw, "Your draw was cancelled", body, NotificationTarget.EVENT_MANAGE),
         )
 
 
-def _select_entrant_ids(draw: Draw) -> Select[UUID]:
+def select_entrant_ids(draw: Draw) -> Select[UUID]:
     return select(DrawEntry.user_id).where(DrawEntry.draw_id == draw.id)
 
 
-def _build_content(
+def build_content(
     draw: Draw, title: str, body: str, target: NotificationTarget = NotificationTarget.MY_ENTRIES
 ) -> NotificationContent:
     return NotificationContent(

@@ -61,7 +61,7 @@ async def load_draw(session: AsyncSession, draw_id: UUID, viewer: User | None) -
     row = await get_visible_draw(session, draw_id, viewer)
     response = build_draw_response(row)
     if row.is_organizer:
-        response.management = await _load_management(session, row.Draw)
+        response.management = await load_management(session, row.Draw)
     return response
 
 
@@ -74,7 +74,7 @@ async def list_entered_draws(
     return Page(items=items, next_cursor=row_page.next_cursor)
 
 
-async def _load_management(session: AsyncSession, draw: Draw) -> DrawManagement:
+async def load_management(session: AsyncSession, draw: Draw) -> DrawManagement:
     entrant_count = await session.execute(
         select(func.count(DrawEntry.user_id.distinct())).where(
             DrawEntry.draw_id == draw.id, DrawEntry.voided_at.is_(None)

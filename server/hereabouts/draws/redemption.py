@@ -35,11 +35,11 @@ async def redeem_prize(session: AsyncSession, organizer: User, draw_id: UUID, co
         raise errors.DrawNotDrawnError
     if draw.redeemed_at:
         raise errors.PrizeAlreadyRedeemedError
-    if not secrets.compare_digest(_normalize_code(code), _normalize_code(draw.redemption_code)):
+    if not secrets.compare_digest(normalize_code(code), normalize_code(draw.redemption_code)):
         raise InvalidFieldsError({"code": "That isn't the winner's code. Check it and try again."})
 
     draw.redeemed_at = get_current_time()
 
 
-def _normalize_code(code: str) -> bytes:
+def normalize_code(code: str) -> bytes:
     return "".join(filter(str.isalnum, code.upper())).encode()

@@ -20,7 +20,7 @@ IS_VIEWER_WINNER = Draw.winner_user_id == bindparam("viewer_id")
 IS_VIEWER_ORGANIZER = Event.organizer_id == bindparam("viewer_id")
 
 
-def _select_ranges(*conditions: ColumnElement[bool]) -> ScalarSelect[Any]:
+def select_ranges(*conditions: ColumnElement[bool]) -> ScalarSelect[Any]:
     """Select the draw's matching entries as sorted [first_number, count] pairs, or null."""
     pair = array([DrawEntry.first_number, DrawEntry.count])
     return (
@@ -48,8 +48,8 @@ RESPONSE_COLUMNS = (
     Draw.redeemed_at,
     case((Draw.status == DrawStatus.DRAWN, func.encode(Draw.seed, "hex"))).label("published_seed"),
     case((IS_VIEWER_WINNER, Draw.redemption_code)).label("viewer_code"),
-    _select_ranges(DrawEntry.voided_at.is_not(None)).label("voided_pairs"),
-    _select_ranges(IS_VIEWER_ENTRY).label("viewer_pairs"),
+    select_ranges(DrawEntry.voided_at.is_not(None)).label("voided_pairs"),
+    select_ranges(IS_VIEWER_ENTRY).label("viewer_pairs"),
     func.coalesce(IS_VIEWER_WINNER, False).label("is_winner"),
     func.coalesce(IS_VIEWER_ORGANIZER, False).label("is_organizer"),
     Event.organizer_id,
@@ -70,27 +70,27 @@ def build_draw_response(row: Row[*tuple[Any, ...]]) -> DrawResponse:
         "thumbnail_url": build_optional_media_url(image_key, MediaSize.THUMBNAIL),
         "closes_at": convert_to_zone(values["closes_at"], values["time_zone"]),
         "status": get_draw_status(values["status"], values["closes_at"], get_current_time()),
-        "voided_ranges": _build_ranges(values["voided_pairs"] or []),
+        "voided_ranges": build_ranges(values["voided_pairs"] or []),
         "seed": values["published_seed"],
-        "viewer": _build_viewer_state(values),
-        "redemption": _build_redemption(values),
+        "viewer": build_viewer_state(values),
+        "redemption": build_redemption(values),
         "management": None,
     }
     return DrawResponse.model_validate(values | derived_values)
 
 
-def _build_viewer_state(values: dict[str, Any]) -> dict[str, Any]:
+def build_viewer_state(values: dict[str, Any]) -> dict[str, Any]:
     bought_pairs = values["viewer_pairs"] or []
     valid_pairs = [pair for pair in bought_pairs if pair not in (values["voided_pairs"] or [])]
     return {
         "entry_count": sum(count for _, count in valid_pairs),
-        "ranges": _build_ranges(valid_pairs),
+        "ranges": build_ranges(valid_pairs),
         "coins_spent": sum(count for _, count in bought_pairs) * values["entry_cost"],
         "is_winner": values["is_winner"],
     }
 
 
-def _build_redemption(values: dict[str, Any]) -> DrawRedemption | None:
+def build_redemption(values: dict[str, Any]) -> DrawRedemption | None:
     if not (values["is_winner"] or values["is_organizer"]):
         return None
     return DrawRedemption(
@@ -100,5 +100,5 @@ def _build_redemption(values: dict[str, Any]) -> DrawRedemption | None:
     )
 
 
-def _build_ranges(pairs: list[list[int]]) -> list[dict[str, int]]:
+def build_ranges(pairs: list[list[int]]) -> list[dict[str, int]]:
     return [{"first_number": first_number, "count": count} for first_number, count in pairs]

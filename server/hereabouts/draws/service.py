@@ -64,10 +64,10 @@ async def cancel_event_draw(session: AsyncSession, event_id: UUID) -> None:
 
 async def void_user_entries(session: AsyncSession, user_id: UUID) -> None:
     """Void the user's entries in draws that have not closed. Call it before locking the user."""
-    await _lock_entered_draws(session, user_id)
+    await lock_entered_draws(session, user_id)
     await lock_user(session, user_id)
     # A first entry into another draw can commit while the user's lock is awaited.
-    draws = await _lock_entered_draws(session, user_id)
+    draws = await lock_entered_draws(session, user_id)
 
     now = get_current_time()
     await session.execute(
@@ -81,7 +81,7 @@ async def void_user_entries(session: AsyncSession, user_id: UUID) -> None:
     )
 
 
-async def _lock_entered_draws(session: AsyncSession, user_id: UUID) -> list[Draw]:
+async def lock_entered_draws(session: AsyncSession, user_id: UUID) -> list[Draw]:
     entered_draw_ids = select(DrawEntry.draw_id).where(DrawEntry.user_id == user_id)
     statement = select_draws_for_update(
         Draw.id.in_(entered_draw_ids), Draw.status == DrawStatus.OPEN

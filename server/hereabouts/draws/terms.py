@@ -30,12 +30,12 @@ async def save_draw(
     session: AsyncSession, organizer: User, event_id: UUID, terms: DrawTerms
 ) -> Draw:
     """Create the event's draw, or replace its terms."""
-    event = await _lock_editable_event(session, organizer, event_id)
+    event = await lock_editable_event(session, organizer, event_id)
     draw = await lock_event_draw(session, event_id)
     if draw and not has_editable_terms(draw):
         raise errors.DrawTermsFrozenError
 
-    closes_at = _resolve_close_time(event, terms.closes_at)
+    closes_at = resolve_close_time(event, terms.closes_at)
     image_urls = [terms.prize_image] if terms.prize_image else []
     image_keys = await resolve_media_keys(session, organizer.id, image_urls, "prizeImage")
     if draw is None:
@@ -57,7 +57,7 @@ async def save_draw(
 
 
 async def delete_draw(session: AsyncSession, organizer: User, event_id: UUID) -> None:
-    await _lock_editable_event(session, organizer, event_id)
+    await lock_editable_event(session, organizer, event_id)
     draw = await lock_event_draw(session, event_id)
     if draw is None:
         raise errors.DrawNotFoundError
@@ -66,7 +66,7 @@ async def delete_draw(session: AsyncSession, organizer: User, event_id: UUID) ->
     await session.delete(draw)
 
 
-async def _lock_editable_event(session: AsyncSession, organizer: User, event_id: UUID) -> Event:
+async def lock_editable_event(session: AsyncSession, organizer: User, event_id: UUID) -> Event:
     event = await lock_event(session, event_id)
     if event.organizer_id != organizer.id:
         raise EventNotFoundError
@@ -77,7 +77,7 @@ async def _lock_editable_event(session: AsyncSession, organizer: User, event_id:
     return event
 
 
-def _resolve_close_time(event: Event, value: datetime) -> datetime:
+def resolve_close_time(event: Event, value: datetime) -> datetime:
     if event.end_at is None:
         raise InvalidFieldsError({"closesAt": "Give the event an end time first."})
 

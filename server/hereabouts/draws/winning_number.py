@@ -21,7 +21,7 @@ def compute_winning_number(
         return None
 
     candidates = (
-        _compute_candidate_number(seed, draw_id, total_entries, attempt_index)
+        compute_candidate_number(seed, draw_id, total_entries, attempt_index)
         for attempt_index in count()
     )
     return next(
@@ -31,7 +31,7 @@ def compute_winning_number(
     )
 
 
-def _compute_candidate_number(
+def compute_candidate_number(
     seed: bytes, draw_id: UUID, total_entries: int, attempt_index: int
 ) -> int:
     digest = hmac.digest(seed, f"{draw_id}:{total_entries}:{attempt_index}".encode(), "sha256")

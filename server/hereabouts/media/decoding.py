@@ -36,13 +36,13 @@ def decode_image(file: BinaryIO, min_edge_pixels: int) -> Image.Image:
     except (OSError, SyntaxError, ValueError) as error:
         raise DamagedImageError from error
 
-    image = _convert_to_srgb(_flatten_image(source), source.info.get("icc_profile"))
+    image = convert_to_srgb(flatten_image(source), source.info.get("icc_profile"))
     # The JPEG encoder would copy the comment from `info`.
     image.info.clear()
     return image
 
 
-def _flatten_image(image: Image.Image) -> Image.Image:
+def flatten_image(image: Image.Image) -> Image.Image:
     """Reduce `image` to 8-bit channels without alpha or palette."""
     if image.mode == "I;16":
         return image.point(lambda value: value / 257).convert("L")
@@ -54,7 +54,7 @@ def _flatten_image(image: Image.Image) -> Image.Image:
     return image if image.mode in ("RGB", "CMYK", "L") else image.convert("RGB")
 
 
-def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
+def convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
     """Apply the profile before it is stripped; Display P3 photos would otherwise look faded."""
     if icc_profile:
         # Like a browser, ignore a profile that is malformed or does not match the pixel format.

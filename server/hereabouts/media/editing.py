@@ -10,13 +10,13 @@ def apply_edits(image: Image.Image, edits: ImageEdits) -> Image.Image:
     if edits.rotation:
         image = image.rotate(-edits.rotation, expand=True)
     if edits.crop is not None:
-        image = image.crop(_get_crop_box(image, edits.crop))
+        image = image.crop(get_crop_box(image, edits.crop))
     if edits.color_matrix is not None:
-        image = image.convert("RGB", _convert_svg_matrix(edits.color_matrix))
+        image = image.convert("RGB", convert_svg_matrix(edits.color_matrix))
     return image
 
 
-def _get_crop_box(image: Image.Image, crop: CropRectangle) -> tuple[int, int, int, int]:
+def get_crop_box(image: Image.Image, crop: CropRectangle) -> tuple[int, int, int, int]:
     width = max(1, round(crop.width * image.width))
     height = max(1, round(crop.height * image.height))
     left = min(round(crop.left * image.width), image.width - width)
@@ -24,7 +24,7 @@ def _get_crop_box(image: Image.Image, crop: CropRectangle) -> tuple[int, int, in
     return left, top, left + width, top + height
 
 
-def _convert_svg_matrix(svg_matrix: list[float]) -> tuple[float, ...]:
+def convert_svg_matrix(svg_matrix: list[float]) -> tuple[float, ...]:
     """Convert a 4x5 `feColorMatrix` to Pillow's 3x4 matrix, for pixels whose alpha is 1."""
     pillow_matrix: list[float] = []
     for row_index in range(3):

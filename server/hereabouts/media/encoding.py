@@ -13,11 +13,11 @@ def encode_sizes(image: Image.Image) -> dict[MediaSize, bytes]:
     jpeg_by_size = {}
     for size, limits in SIZE_LIMITS.items():
         scaled.thumbnail((limits.max_edge_pixels,) * 2, Image.Resampling.LANCZOS)
-        jpeg_by_size[size] = _encode_jpeg(scaled, limits.max_bytes)
+        jpeg_by_size[size] = encode_jpeg(scaled, limits.max_bytes)
     return jpeg_by_size
 
 
-def _encode_jpeg(image: Image.Image, max_bytes: int) -> bytes:
+def encode_jpeg(image: Image.Image, max_bytes: int) -> bytes:
     """Encode at the highest of `JPEG_QUALITIES` that fits in `max_bytes`."""
     for quality in JPEG_QUALITIES:
         output = BytesIO()

@@ -56,7 +56,7 @@ async def stream_draw(
 ) -> EventSourceResponse:
     """Send `{drawId, totalEntries, status}` on connection and after each change."""
     await get_visible_draw(session, draw_id, viewer)
-    return _create_response(request, Subscription(draw_ids={draw_id}))
+    return create_response(request, Subscription(draw_ids={draw_id}))
 
 
 @router.get(
@@ -67,19 +67,19 @@ async def stream_draw(
 )
 async def stream_user_updates(request: Request, claims: CurrentClaims) -> EventSourceResponse:
     """Send the totals of the user's open draws, and each due push as a `notification` event."""
-    return _create_response(request, Subscription(claims=claims))
+    return create_response(request, Subscription(claims=claims))
 
 
-def _create_response(request: Request, subscription: Subscription) -> EventSourceResponse:
+def create_response(request: Request, subscription: Subscription) -> EventSourceResponse:
     return EventSourceResponse(
-        _generate_payloads(request.app.state.stream_poller, subscription),
+        generate_payloads(request.app.state.stream_poller, subscription),
         ping=HEARTBEAT_INTERVAL_SECONDS,
         ping_message_factory=lambda: HEARTBEAT_EVENT,
         send_timeout=SEND_TIMEOUT_SECONDS,
     )
 
 
-async def _generate_payloads(
+async def generate_payloads(
     poller: StreamPoller, subscription: Subscription
 ) -> AsyncIterator[bytes]:
     expiry = asyncio.get_running_loop().call_later(MAX_STREAM_DURATION_SECONDS, subscription.close)

@@ -38,7 +38,7 @@ def create_identity_providers(settings: Settings) -> IdentityProviders:
     if settings.google_client_ids:
         google = GoogleProvider(GoogleConfig(settings.google_client_ids), client)
     if settings.apple_bundle_id:
-        apple = AppleProvider(_build_apple_config(settings, settings.apple_bundle_id), client)
+        apple = AppleProvider(build_apple_config(settings, settings.apple_bundle_id), client)
     if settings.facebook_app_id:
         if settings.facebook_app_secret is None:
             raise ValueError("FACEBOOK_APP_ID requires FACEBOOK_APP_SECRET")
@@ -47,7 +47,7 @@ def create_identity_providers(settings: Settings) -> IdentityProviders:
     return IdentityProviders(google, apple, facebook)
 
 
-def _build_apple_config(settings: Settings, bundle_id: str) -> AppleConfig:
+def build_apple_config(settings: Settings, bundle_id: str) -> AppleConfig:
     if not (settings.apple_team_id and settings.apple_key_id and settings.apple_private_key):
         raise ValueError(
             "APPLE_BUNDLE_ID requires APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY"

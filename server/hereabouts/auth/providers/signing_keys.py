@@ -35,7 +35,7 @@ class SigningKeyCache:
 
     async def get_token_key(self, token: str) -> Any:
         """Return the public key that the `kid` header of `token` names."""
-        key_id = _read_key_id(token)
+        key_id = read_key_id(token)
         if self._is_stale(key_id):
             # Concurrent sign-ins share one download, and its failure.
             if self._download_task is None or self._download_task.done():
@@ -62,7 +62,7 @@ class SigningKeyCache:
         self._expires_at = self._downloaded_at + lifetime
 
 
-def _read_key_id(token: str) -> str:
+def read_key_id(token: str) -> str:
     try:
         header = jwt.get_unverified_header(token)
     except JOSEError as error:
