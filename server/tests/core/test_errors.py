@@ -74,6 +74,8 @@ async def test_unreachable_database_is_a_503(create_sample_client, tmp_path):
 
 
 async def test_api_recovers_after_its_connections_are_terminated(settings, client, app):
+    # The pool never discards a connection that an earlier test opened with the clock moved ahead.
+    await app.state.engine.dispose()
     await client.get("/health")
     execute_on_server(
         "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
