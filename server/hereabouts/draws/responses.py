@@ -9,7 +9,7 @@ from hereabouts.core.time import convert_to_zone, get_current_time
 from hereabouts.draws.models import Draw, DrawEntry, DrawStatus
 from hereabouts.draws.schemas import DrawRedemption, DrawResponse
 from hereabouts.draws.status import get_draw_status
-from hereabouts.events.models import Event, EventStatus
+from hereabouts.events.models import Event
 from hereabouts.events.public_values import PUBLIC_TIME_ZONE, PUBLIC_TITLE
 from hereabouts.media.posters import get_cover_key
 from hereabouts.media.sizes import MediaSize
@@ -54,7 +54,7 @@ RESPONSE_COLUMNS = (
     func.coalesce(IS_VIEWER_ORGANIZER, False).label("is_organizer"),
     Event.organizer_id,
     Event.category_id,
-    (Event.status == EventStatus.PUBLISHED).label("is_event_published"),
+    Event.is_listed.label("is_event_published"),
     PUBLIC_TITLE.label("event_title"),
     case((IS_VIEWER_ORGANIZER, Event.time_zone), else_=PUBLIC_TIME_ZONE).label("time_zone"),
     func.coalesce(Draw.prize_image_key, Event.image_keys[1]).label("image_key"),

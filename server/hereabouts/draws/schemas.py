@@ -80,7 +80,7 @@ class DrawResponse(Schema):
     closes_at: datetime
     time_zone: str
     status: DrawStatus
-    is_event_published: bool
+    is_event_published: bool = Field(description="An open draw takes entries only while true.")
     cancel_reason: DrawCancelReason | None
     total_entries: int = Field(description="The highest entry number, voided entries included.")
     voided_ranges: list[NumberRange]

@@ -62,6 +62,16 @@ async def test_suspended_organizers_draw_takes_no_entries(
     assert (await post_draw_entry(await create_user(coin_balance=50), draw, 1)).status_code == 409
 
 
+async def test_suspended_organizers_draw_is_shown_as_paused(
+    organizer, create_event, create_draw, suspend_user, get_draw
+):
+    draw = await create_draw(await create_event(organizer))
+
+    await suspend_user(organizer)
+
+    assert not (await get_draw(draw))["isEventPublished"]
+
+
 async def test_reversal_restores_access_and_events(
     client,
     authorize,
