@@ -1,6 +1,7 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {ErrorBoundary} from '../../src/components/ErrorBoundary';
 import {Text} from '../../src/components/ui';
+import {pressControl} from '../support/controls';
 import {renderWithProviders} from '../support/renderWithProviders';
 
 function renderBrokenScreen() {
@@ -31,9 +32,7 @@ test('a render error shows the recovery screen', async () => {
 test('Start again renders the app again', async () => {
   renderBrokenScreen();
 
-  await userEvent.press(
-    await screen.findByRole('button', {name: 'Start again'}),
-  );
+  await pressControl('Start again');
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });

@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {dehydrate, QueryClient} from '@tanstack/react-query';
-import {screen, waitFor} from '@testing-library/react-native';
-import {PENDING_RESPONSE} from '../../dev/server/createInMemoryServer';
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {createErrorResponse, PENDING_RESPONSE} from '../../dev/server/createInMemoryServer';
+import {loadDrafts, storeDraft} from '../../src/services/draftStore';
 import {CURRENT_USER_KEY} from '../../src/services/queryClient';
 import {createPersistOptions} from '../../src/services/queryPersistence';
-import {pressControl} from '../support/pressControl';
+import {findButton, pressControl} from '../support/controls';
 import {buildEvent, buildUser} from '../support/fixtures';
+import {buildLocalDraft, buildManagedEvent, organizer, renderEventScreen, renderOrganizerScreen} from '../support/managedEvents';
 import {renderScreen, waitForRoute} from '../support/renderScreen';
 
 async function signOut() {
@@ -96,4 +98,38 @@ test('a guest’s navigation to a member screen resumes after sign-in', async ()
   await pressControl('Continue with Google');
 
   expect(await screen.findByText('Nothing yet')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Dashboard', 'New event'],
+  ['EventEditor', 'Submit'],
+  ['EventManage', 'Duplicate'],
+  ['NotificationSettings', /^All notifications/],
+  ['ProfileCity', 'Close'],
+])('a forced sign-out on %s returns to Sign-in', async (name, buttonName) => {
+  const {server, queryClient} = renderEventScreen(name, buildManagedEvent());
+  await findButton(buttonName);
+  server.setResponses({
+    getCurrentUser: createErrorResponse(401),
+    refreshSession: createErrorResponse(401),
+  });
+
+  await act(() => queryClient.refetchQueries({queryKey: CURRENT_USER_KEY}));
+
+  expect(await findButton('Look around first')).toBeOnTheScreen();
+});
+
+test('a forced sign-out keeps the drafts for the next sign-in', async () => {
+  const draft = buildLocalDraft(buildManagedEvent(), {title: 'Poetry'});
+  await storeDraft(organizer.id, draft);
+  renderOrganizerScreen('Profile', {
+    responses: {
+      getCurrentUser: createErrorResponse(401),
+      refreshSession: createErrorResponse(401),
+    },
+  });
+
+  await findButton('Look around first');
+
+  expect(await loadDrafts(organizer.id)).toMatchObject([draft]);
 });

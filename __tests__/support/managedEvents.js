@@ -1,7 +1,7 @@
-import {screen, userEvent} from '@testing-library/react-native';
 import {buildDraftBase} from '../../src/utils/eventForm';
 import {buildFixture, buildUser} from './fixtures';
 import {renderScreen} from './renderScreen';
+
 
 export const organizer = buildUser({
   displayName: 'Blue Room Jazz',
@@ -51,10 +51,4 @@ export function renderEventScreen(name, event, {responses, ...options} = {}) {
   });
 }
 
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
-export async function replaceText(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}

@@ -1,10 +1,8 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
-import {
-  createErrorResponse,
-  PENDING_RESPONSE,
-} from '../../../dev/server/createInMemoryServer';
+import {screen, waitFor} from '@testing-library/react-native';
+import {createErrorResponse, PENDING_RESPONSE} from '../../../dev/server/createInMemoryServer';
 import {RootNavigator} from '../../../src/navigation/RootNavigator';
-import {getCurrentRoute} from '../../support/renderScreen';
+import {findButton, pressControl} from '../../support/controls';
+import {waitForRoute} from '../../support/renderScreen';
 import {renderWithProviders} from '../../support/renderWithProviders';
 
 function renderFreshInstall(options) {
@@ -15,18 +13,12 @@ function renderFreshInstall(options) {
   });
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
-function waitForRoute(name) {
-  return waitFor(() => expect(getCurrentRoute().name).toBe(name));
-}
 
 test('a new user goes to Onboarding', async () => {
   renderFreshInstall({responses: {signIn: {isNewUser: true}}});
 
-  await pressButton('Continue with Google');
+  await pressControl('Continue with Google');
 
   expect(await screen.findByText('Where are you?')).toBeOnTheScreen();
 });
@@ -34,7 +26,7 @@ test('a new user goes to Onboarding', async () => {
 test('a returning user goes to Discover', async () => {
   renderFreshInstall({responses: {signIn: {isNewUser: false}}});
 
-  await pressButton('Continue with Google');
+  await pressControl('Continue with Google');
 
   await waitForRoute('Discover');
 });
@@ -43,7 +35,7 @@ test('stores the tokens in the token storage', async () => {
   const tokens = {accessToken: 'access', refreshToken: 'refresh'};
   const {device} = renderFreshInstall({responses: {signIn: tokens}});
 
-  await pressButton('Continue with Google');
+  await pressControl('Continue with Google');
 
   await waitFor(() => expect(device.tokens).toEqual(tokens));
 });
@@ -51,7 +43,7 @@ test('stores the tokens in the token storage', async () => {
 test('disables the other providers while a sign-in is pending', async () => {
   renderFreshInstall({responses: {signIn: PENDING_RESPONSE}});
 
-  await pressButton('Continue with Google');
+  await pressControl('Continue with Google');
 
   expect(
     screen.getByRole('button', {name: 'Continue with Apple'}),
@@ -63,7 +55,7 @@ test('a cancelled sign-in sends no request', async () => {
     platform: {signIn: {requestCredential: async () => null}},
   });
 
-  await pressButton('Continue with Apple');
+  await pressControl('Continue with Apple');
 
   expect(server.getRequests('signIn')).toEqual([]);
 });
@@ -72,7 +64,7 @@ test("a provider's failure on the phone names the provider", async () => {
   const requestCredential = () => Promise.reject(new Error('NETWORK_ERROR'));
   renderFreshInstall({platform: {signIn: {requestCredential}}});
 
-  await pressButton('Continue with Facebook');
+  await pressControl('Continue with Facebook');
 
   expect(await screen.findByText(/couldn’t reach Facebook/)).toBeOnTheScreen();
 });
@@ -83,10 +75,10 @@ test('Retry signs in after the provider was unreachable', async () => {
       signIn: createErrorResponse(503, {code: 'provider_unavailable'}),
     },
   });
-  await pressButton('Continue with Google');
+  await pressControl('Continue with Google');
 
   server.setResponses({signIn: {}});
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   await waitForRoute('Discover');
 });
@@ -94,7 +86,7 @@ test('Retry signs in after the provider was unreachable', async () => {
 test('Look around first opens Discover without an account', async () => {
   renderFreshInstall();
 
-  await pressButton('Look around first');
+  await pressControl('Look around first');
 
   await waitForRoute('Discover');
 });
@@ -108,6 +100,6 @@ test('a refused refresh returns to Sign-in', async () => {
   });
 
   expect(
-    await screen.findByRole('button', {name: 'Look around first'}),
+    await findButton('Look around first'),
   ).toBeOnTheScreen();
 });

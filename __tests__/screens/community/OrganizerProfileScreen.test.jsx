@@ -1,16 +1,8 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {
-  createErrorResponse,
-  PENDING_RESPONSE,
-} from '../../../dev/server/createInMemoryServer';
+import {createErrorResponse, PENDING_RESPONSE} from '../../../dev/server/createInMemoryServer';
+import {findButton, pressControl} from '../../support/controls';
 import {buildFixture, buildUser} from '../../support/fixtures';
-import {pressControl} from '../../support/pressControl';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 
 const ORGANIZER = buildFixture('OrganizerProfile', {
@@ -53,7 +45,7 @@ test('shows Following before the server answers', async () => {
   await pressControl('Follow Blue Room Jazz');
 
   expect(
-    await screen.findByRole('button', {name: 'Following Blue Room Jazz'}),
+    await findButton('Following Blue Room Jazz'),
   ).toBeOnTheScreen();
 });
 
@@ -67,7 +59,7 @@ test('rolls a refused follow back and says why', async () => {
 
   expect(await screen.findByText(error.message)).toBeOnTheScreen();
   expect(
-    await screen.findByRole('button', {name: 'Follow Blue Room Jazz'}),
+    await findButton('Follow Blue Room Jazz'),
   ).toBeOnTheScreen();
 });
 

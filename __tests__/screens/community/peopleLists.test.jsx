@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {pressControl} from '../../support/pressControl';
+import {pressControl} from '../../support/controls';
 import {renderScreen} from '../../support/renderScreen';
 
 const PAGE = {items: [{displayName: 'Clay House'}]};

@@ -1,12 +1,8 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {NETWORK_ERROR} from '../../../dev/server/createInMemoryServer';
-import {
-  buildFixture,
-  buildUser,
-  createUuid,
-  getTimeFromNow,
-} from '../../support/fixtures';
-import {pressControl} from '../../support/pressControl';
+import {navigationRef} from '../../../src/navigation/navigationRef';
+import {findButton, pressControl} from '../../support/controls';
+import {buildFixture, buildUser, createUuid, getTimeFromNow} from '../../support/fixtures';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 
 const organizerId = createUuid();
@@ -148,4 +144,20 @@ test('removes a review from the list after a confirmed deletion', async () => {
     expect(screen.queryByText('A bit loud.')).not.toBeOnTheScreen(),
   );
   expect(server.getRequests('deleteReview')).toHaveLength(1);
+});
+
+test('reviews the invited event when the cached choice lacks it', async () => {
+  const [cachedEvent, invitedEvent] = EVENTS;
+  const {server} = renderWithReviews('Reviews', {
+    own: {reviewableEvents: [cachedEvent]},
+  });
+  await findButton('Write review');
+  server.setResponses({getOwnReviews: {reviewableEvents: EVENTS}});
+
+  act(() =>
+    navigationRef.navigate('WriteReview', {organizerId, eventId: invitedEvent.id}),
+  );
+
+  expect(await screen.findByText(invitedEvent.title)).toBeOnTheScreen();
+  expect(screen.queryByText(cachedEvent.title)).toBeNull();
 });

@@ -1,8 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
 import {DEFAULT_FILTERS} from '../../../src/utils/filters';
+import {findButton, pressControl} from '../../support/controls';
 import {buildEvent, buildUser} from '../../support/fixtures';
-import {pressControl} from '../../support/pressControl';
 import {renderScreen} from '../../support/renderScreen';
 
 function waitForFeedQuery(server, expectedQuery) {
@@ -38,7 +38,7 @@ test('Retry loads the feed after an error', async () => {
   const {server} = renderScreen('Discover', {
     responses: {listEvents: createErrorResponse(503)},
   });
-  await screen.findByRole('button', {name: 'Retry'});
+  await findButton('Retry');
   server.setResponses({listEvents: {items: [buildEvent({title: 'Jazz'})]}});
 
   await pressControl('Retry');

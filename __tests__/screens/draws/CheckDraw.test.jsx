@@ -1,6 +1,7 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import vectors from '../../../server/tests/draws/verification_vectors.json';
 import {enterDraw} from '../../../src/services/drawReceipts';
+import {pressControl} from '../../support/controls';
 import {buildDraw, startEntryServer} from '../../support/drawFixtures';
 import {buildUser} from '../../support/fixtures';
 import {renderScreen} from '../../support/renderScreen';
@@ -65,9 +66,7 @@ test('shows both numbers when the announced one is not the computed one', async 
 test('shows the inputs of the calculation on request', async () => {
   renderCheck();
 
-  await userEvent.press(
-    await screen.findByRole('button', {name: 'The calculation'}),
-  );
+  await pressControl('The calculation');
 
   expect(screen.getByText(seed)).toBeOnTheScreen();
   expect(screen.getByText(`${id}:412:0`)).toBeOnTheScreen();

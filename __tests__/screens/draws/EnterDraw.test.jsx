@@ -1,9 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
-import {
-  createErrorResponse,
-  NETWORK_ERROR,
-} from '../../../dev/server/createInMemoryServer';
+import {createErrorResponse, NETWORK_ERROR} from '../../../dev/server/createInMemoryServer';
 import {enterDraw, loadReceipt} from '../../../src/services/drawReceipts';
+import {findButton, pressControl} from '../../support/controls';
 import {buildDraw, startEntryServer} from '../../support/drawFixtures';
 import {emitStreamEvent} from '../../support/eventStreams';
 import {buildEvent, buildUser, getTimeFromNow} from '../../support/fixtures';
@@ -25,9 +23,6 @@ function renderEntryForm(drawOverrides, {coinBalance = 35, response} = {}) {
   return {...rendered, draw};
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 function listIdempotencyKeys(server) {
   return server
@@ -35,24 +30,31 @@ function listIdempotencyKeys(server) {
     .map(({headers}) => headers['Idempotency-Key']);
 }
 
-test('the stepper shows cost, balance and odds, and stops at the balance', async () => {
+test('the stepper shows cost, balance and odds', async () => {
   renderEntryForm();
 
-  await pressButton('One entry more');
-  await pressButton('One entry more');
+  await pressControl('One entry more');
+  await pressControl('One entry more');
 
   expect(screen.getByLabelText('Cost: 30 coins')).toBeOnTheScreen();
   expect(
     screen.getByLabelText('Balance afterwards: 5 coins'),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Odds afterwards: 1 in 83')).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: 'One entry more'})).toBeDisabled();
+  });
+
+test('the stepper stops at what the balance pays for', async () => {
+  renderEntryForm({}, {coinBalance: 25});
+
+  await pressControl('One entry more');
+
+  expect(await findButton('One entry more')).toBeDisabled();
 });
 
 test('a first entry needs the age and rules confirmation', async () => {
   const {server} = renderEntryForm();
 
-  await pressButton('Enter for 10 coins');
+  await pressControl('Enter for 10 coins');
 
   expect(screen.getByText('Check this box to enter.')).toBeOnTheScreen();
   expect(server.getRequests('enterDraw')).toHaveLength(0);
@@ -60,10 +62,10 @@ test('a first entry needs the age and rules confirmation', async () => {
 
 test('an entry shows its numbers and stores them with the seed hash', async () => {
   const {server, user, draw} = renderEntryForm();
-  await pressButton('One entry more');
+  await pressControl('One entry more');
   await userEvent.press(screen.getByRole('checkbox'));
 
-  await pressButton('Enter for 20 coins');
+  await pressControl('Enter for 20 coins');
 
   expect(await screen.findByText(/numbers are 247–248/)).toBeOnTheScreen();
   expect(server.getRequests('enterDraw')[0].body).toEqual({
@@ -92,7 +94,7 @@ test.each([
 test('a short balance leads to the challenges', async () => {
   renderEntryForm({}, {coinBalance: 5});
 
-  await pressButton('Earn more coins');
+  await pressControl('Earn more coins');
 
   expect(await screen.findByText('More ways to earn')).toBeOnTheScreen();
 });
@@ -101,7 +103,7 @@ test('shows the message of a refusal from the server', async () => {
   const error = {code: 'entry_cost_changed', message: 'The cost changed.'};
   renderEntryForm(ENTERED, {response: createErrorResponse(409, error)});
 
-  await pressButton('Enter for 10 coins');
+  await pressControl('Enter for 10 coins');
 
   expect(await screen.findByText(error.message)).toBeOnTheScreen();
 });
@@ -162,7 +164,7 @@ describe('the draw in Event detail', () => {
   test('asks a guest to sign in before entering', async () => {
     renderEventDetail(null);
 
-    await pressButton('Enter draw');
+    await pressControl('Enter draw');
 
     expect(getCurrentRoute().name).toBe('SignIn');
   });

@@ -1,23 +1,13 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
+import {enterText, pressControl} from '../../support/controls';
 import {buildDraw} from '../../support/drawFixtures';
 import {buildFixture, buildUser, getTimeFromNow} from '../../support/fixtures';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 
 const user = buildUser({role: 'organizer'});
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
-async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 function buildManagedDraw(overrides) {
   return buildDraw({
@@ -47,16 +37,16 @@ describe('Draw setup', () => {
   }
 
   async function fillRequiredFields() {
-    await fillField('Prize', 'Dinner for two');
-    await fillField('How the winner collects', 'Ask at the bar.');
+    await enterText('Prize', 'Dinner for two');
+    await enterText('How the winner collects', 'Ask at the bar.');
   }
 
   test('saves the terms with the event start as a wall-clock closing time', async () => {
     const {server} = renderSetup();
     await fillRequiredFields();
-    await fillField('Coins per entry', ' 25 ');
+    await enterText('Coins per entry', ' 25 ');
 
-    await pressButton('Save draw');
+    await pressControl('Save draw');
 
     await waitFor(() => expect(getCurrentRoute().name).not.toBe('DrawSetup'));
     expect(server.getRequests('saveDraw')[0].body).toEqual({
@@ -81,11 +71,11 @@ describe('Draw setup', () => {
     async entryCost => {
       const {server} = renderSetup();
       await fillRequiredFields();
-      await fillField('Coins per entry', entryCost);
+      await enterText('Coins per entry', entryCost);
 
-      await pressButton('Save draw');
+      await pressControl('Save draw');
 
-      expect(await screen.findByText(/from 1 to 1000/)).toBeOnTheScreen();
+      expect(await screen.findByText(/from 1 to 1,000/)).toBeOnTheScreen();
       expect(server.getRequests('saveDraw')).toHaveLength(0);
     },
   );
@@ -101,7 +91,7 @@ describe('Draw setup', () => {
     });
     await fillRequiredFields();
 
-    await pressButton('Save draw');
+    await pressControl('Save draw');
 
     expect(await screen.findByText(closesAt)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Dinner for two')).toBeOnTheScreen();
@@ -111,7 +101,7 @@ describe('Draw setup', () => {
     renderSetup();
     await fillRequiredFields();
 
-    await pressButton('Close');
+    await pressControl('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -144,8 +134,8 @@ describe('the organizer’s draw view', () => {
       buildManagedDraw({totalEntries: 0, management: {isEditable: true}}),
     );
 
-    await pressButton('Remove draw');
-    await pressButton('Remove');
+    await pressControl('Remove draw');
+    await pressControl('Remove');
 
     expect(await screen.findByText('Draw removed')).toBeOnTheScreen();
     expect(server.getRequests('deleteDraw')).toHaveLength(1);
@@ -153,12 +143,12 @@ describe('the organizer’s draw view', () => {
 
   test('marks the prize collected after the winner’s code', async () => {
     const {server} = renderDraw(drawnDraw);
-    await fillField('Winner’s prize code', 'k7qm 4xpd');
+    await enterText('Winner’s prize code', 'k7qm 4xpd');
     const redemption = {...drawnDraw.redemption, redeemedAt: getTimeFromNow(0)};
     const redeemedDraw = {...drawnDraw, redemption};
     server.setResponses({redeemPrize: redeemedDraw, getDraw: redeemedDraw});
 
-    await pressButton('Confirm code');
+    await pressControl('Confirm code');
 
     expect(await screen.findByText(/^Prize collected/)).toBeOnTheScreen();
   });
@@ -167,9 +157,9 @@ describe('the organizer’s draw view', () => {
     const code = 'That isn’t the winner’s code.';
     const error = {code: 'invalid_fields', message: code, fieldErrors: {code}};
     renderDraw(drawnDraw, {redeemPrize: createErrorResponse(422, error)});
-    await fillField('Winner’s prize code', '0000-0000');
+    await enterText('Winner’s prize code', '0000-0000');
 
-    await pressButton('Confirm code');
+    await pressControl('Confirm code');
 
     expect(await screen.findByText(code)).toBeOnTheScreen();
   });

@@ -1,23 +1,16 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
 import {loadDrafts, storeDraft} from '../../../src/services/draftStore';
-import {
-  buildLocalDraft,
-  buildManagedEvent,
-  organizer,
-  pressButton,
-  renderEventScreen,
-  renderOrganizerScreen,
-  replaceText,
-} from '../../support/managedEvents';
-import {getCurrentRoute} from '../../support/renderScreen';
+import {enterText, pressControl} from '../../support/controls';
+import {buildLocalDraft, buildManagedEvent, organizer, renderEventScreen, renderOrganizerScreen} from '../../support/managedEvents';
+import {waitForRoute} from '../../support/renderScreen';
 import {setOnline} from '../../support/renderWithProviders';
 
 describe('a new event', () => {
   test('names each missing field on Submit and sends nothing', async () => {
     const {server} = renderOrganizerScreen('EventEditor');
 
-    await pressButton('Submit');
+    await pressControl('Submit');
 
     for (const message of [
       'Give your event a title.',
@@ -34,7 +27,7 @@ describe('a new event', () => {
   test('is stored on the phone as the user types', async () => {
     renderOrganizerScreen('EventEditor');
 
-    await replaceText('Title', 'Poetry');
+    await enterText('Title', 'Poetry');
 
     expect(await loadDrafts(organizer.id)).toMatchObject([
       {base: null, values: {title: 'Poetry'}},
@@ -52,10 +45,10 @@ describe('a new event', () => {
         }),
       },
     });
-    await replaceText('Title', 'Poetry');
+    await enterText('Title', 'Poetry');
     await setOnline(false);
 
-    await pressButton('Save draft');
+    await pressControl('Save draft');
     await screen.findByText(/Saved on this phone/);
     await setOnline(true);
 
@@ -69,9 +62,9 @@ describe('a new event', () => {
 
   test('is previewed as typed', async () => {
     renderOrganizerScreen('EventEditor');
-    await replaceText('Title', 'Poetry');
+    await enterText('Title', 'Poetry');
 
-    await pressButton('Preview as a participant');
+    await pressControl('Preview as a participant');
 
     expect(
       await screen.findByRole('heading', {name: 'Poetry'}),
@@ -90,9 +83,9 @@ describe('a draft', () => {
       },
     });
 
-    await pressButton('Submit');
+    await pressControl('Submit');
 
-    await waitFor(() => expect(getCurrentRoute().name).toBe('EventManage'));
+    await waitForRoute('EventManage');
   });
 
   test('keeps a server error under its field while another is edited', async () => {
@@ -107,10 +100,10 @@ describe('a draft', () => {
         }),
       },
     });
-    await pressButton('Submit');
+    await pressControl('Submit');
     await screen.findByText(message);
 
-    await replaceText('Title', 'Poetry');
+    await enterText('Title', 'Poetry');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
@@ -118,9 +111,9 @@ describe('a draft', () => {
   test('shows at once that the end is before the start', async () => {
     renderEventScreen('EventEditor', event);
 
-    await pressButton(/^Ends/);
-    await replaceText('Date and time', '2035-06-15T19:00');
-    await pressButton('Done');
+    await pressControl(/^Ends/);
+    await enterText('Date and time', '2035-06-15T19:00');
+    await pressControl('Done');
 
     expect(
       await screen.findByText('The end must be after the start.'),
@@ -141,7 +134,7 @@ describe('a draft', () => {
       version: 2,
     });
 
-    await pressButton(choice);
+    await pressControl(choice);
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue(
       expectedTitle,
@@ -151,8 +144,8 @@ describe('a draft', () => {
   test('is deleted after a confirmation', async () => {
     const {server} = renderEventScreen('EventEditor', event);
 
-    await pressButton('Delete draft');
-    await pressButton('Delete');
+    await pressControl('Delete draft');
+    await pressControl('Delete');
 
     await screen.findByText('Event deleted.');
     expect(server.getRequests('deleteEvent')).toHaveLength(1);
@@ -169,8 +162,8 @@ describe('a published event', () => {
       },
     });
 
-    await replaceText('Description', 'Bring a friend.');
-    await pressButton('Save changes');
+    await enterText('Description', 'Bring a friend.');
+    await pressControl('Save changes');
 
     await screen.findByText('Changes saved.');
     expect(server.getRequests('updateEvent')[0].body).toEqual({
@@ -186,8 +179,8 @@ describe('a published event', () => {
     });
     const {server} = renderEventScreen('EventEditor', withDraw);
 
-    await replaceText('Title', 'Poetry');
-    await pressButton('Save changes');
+    await enterText('Title', 'Poetry');
+    await pressControl('Save changes');
 
     expect(await screen.findByText(/cancelled and refunded/)).toBeOnTheScreen();
     expect(server.getRequests('updateEvent')).toEqual([]);
@@ -204,19 +197,19 @@ describe('a published event', () => {
       expect((await loadDrafts(organizer.id))[0].base.version).toBe(2),
     );
 
-    await pressButton('Save changes');
+    await pressControl('Save changes');
 
     expect(
       await screen.findByText('This goes back to review'),
     ).toBeOnTheScreen();
   });
 
-  test('forgets discarded changes', async () => {
+  test('removes discarded changes from the phone', async () => {
     renderEventScreen('EventEditor', event);
-    await replaceText('Title', 'Poetry');
+    await enterText('Title', 'Poetry');
 
-    await pressButton('Discard');
-    await pressButton('Discard changes');
+    await pressControl('Discard');
+    await pressControl('Discard changes');
 
     expect(await loadDrafts(organizer.id)).toEqual([]);
   });

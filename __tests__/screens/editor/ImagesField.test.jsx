@@ -1,13 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {
-  NETWORK_ERROR,
-  PENDING_RESPONSE,
-} from '../../../dev/server/createInMemoryServer';
-import {
-  buildManagedEvent,
-  pressButton,
-  renderEventScreen,
-} from '../../support/managedEvents';
+import {NETWORK_ERROR, PENDING_RESPONSE} from '../../../dev/server/createInMemoryServer';
+import {findButton, pressControl} from '../../support/controls';
+import {buildManagedEvent, renderEventScreen} from '../../support/managedEvents';
 
 const PICKED_IMAGE = {
   uri: 'file:///photo.jpg',
@@ -25,16 +19,16 @@ function renderEditor(images, responses) {
 }
 
 async function addPhoto(source) {
-  await pressButton('Add a photo');
-  await pressButton(source);
+  await pressControl('Add a photo');
+  await pressControl(source);
 }
 
 test('saves the order chosen in the image menu', async () => {
   const {server} = renderEditor(['a', 'b', 'c']);
 
-  await pressButton('Image 3');
-  await pressButton('Make it the cover');
-  await pressButton('Save draft');
+  await pressControl('Image 3');
+  await pressControl('Make it the cover');
+  await pressControl('Save draft');
 
   expect(server.getRequests('updateEvent')[0].body.images).toEqual([
     'c',
@@ -49,7 +43,7 @@ test('uploads every picked photo', async () => {
   await addPhoto('Choose from library');
 
   expect(
-    await screen.findByRole('button', {name: 'Image 2'}),
+    await findButton('Image 2'),
   ).toBeOnTheScreen();
 });
 
@@ -58,7 +52,7 @@ test('offers no more images after the fifth', async () => {
 
   await addPhoto('Choose from library');
 
-  await screen.findByRole('button', {name: 'Image 5'});
+  await findButton('Image 5');
   expect(screen.getByText('Cover images · 5 of 5')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Add a poster'})).toBeNull();
 });
@@ -69,19 +63,19 @@ test('retries a failed upload', async () => {
   await screen.findByText(/can’t reach Hereabouts/);
 
   server.setResponses({uploadMedia: {}});
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(
-    await screen.findByRole('button', {name: 'Image 2'}),
+    await findButton('Image 2'),
   ).toBeOnTheScreen();
 });
 
 test('does not save while a photo is uploading', async () => {
   const {server} = renderEditor([], {uploadMedia: PENDING_RESPONSE});
   await addPhoto('Take a photo');
-  await screen.findByRole('button', {name: 'Cancel upload'});
+  await findButton('Cancel upload');
 
-  await pressButton('Submit');
+  await pressControl('Submit');
 
   expect(await screen.findByText(/Wait for your photos/)).toBeOnTheScreen();
   expect(server.getRequests('updateEvent')).toEqual([]);

@@ -1,16 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {
-  createErrorResponse,
-  PENDING_RESPONSE,
-} from '../../../dev/server/createInMemoryServer';
-import {
-  buildEvent,
-  buildUser,
-  createUuid,
-  getTimeFromNow,
-} from '../../support/fixtures';
-import {pressControl} from '../../support/pressControl';
+import {createErrorResponse, PENDING_RESPONSE} from '../../../dev/server/createInMemoryServer';
+import {findButton, pressControl} from '../../support/controls';
+import {buildEvent, buildUser, createUuid, getTimeFromNow} from '../../support/fixtures';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 import {setOnline} from '../../support/renderWithProviders';
 
@@ -36,9 +28,6 @@ function renderDetail(overrides, options) {
   return {...view, event, scriptChange};
 }
 
-function findButton(name) {
-  return screen.findByRole('button', {name});
-}
 
 test.each([
   ['Full', {capacity: 2, joinCount: 2}],

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {findButton, pressControl} from '../../support/controls';
 import {buildEvent, getTimeFromNow} from '../../support/fixtures';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 import {setOnline} from '../../support/renderWithProviders';
@@ -35,7 +36,7 @@ test.each([
 ])('labels a row "%s"', async (label, overrides) => {
   renderSaved([buildEvent({title: 'Jazz', ...overrides})]);
 
-  const row = await screen.findByRole('button', {name: /^Jazz,/});
+  const row = await findButton(/^Jazz,/);
 
   expect(row).toHaveTextContent(new RegExp(`${label}$`));
 });
@@ -53,7 +54,7 @@ test('keeps the list under the offline banner', async () => {
 test('an empty list leads to Discover', async () => {
   renderSaved([]);
 
-  fireEvent.press(await screen.findByRole('button', {name: 'Discover events'}));
+  await pressControl('Discover events');
 
   expect(getCurrentRoute().name).toBe('Discover');
 });
@@ -65,7 +66,7 @@ test('Going invites a review of an attended event', async () => {
   });
 
   fireEvent.press(await screen.findByRole('tab', {name: 'Going'}));
-  fireEvent.press(await screen.findByRole('button', {name: /^Write review/}));
+  await pressControl(/^Write review/);
 
   expect(getCurrentRoute()).toMatchObject({
     name: 'WriteReview',
@@ -76,6 +77,6 @@ test('Going invites a review of an attended event', async () => {
 test('a guest is offered sign-in, and no list is requested', async () => {
   const {server} = renderScreen('Favorites', {user: null});
 
-  expect(await screen.findByRole('button', {name: 'Sign in'})).toBeVisible();
+  expect(await findButton('Sign in')).toBeVisible();
   expect(server.getRequests('listFavorites')).toEqual([]);
 });

@@ -1,11 +1,9 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {findButton, pressControl} from '../../support/controls';
 import {renderScreen} from '../../support/renderScreen';
 
 const BERLIN = {name: 'Berlin', country: 'DE', lat: 52.524, lng: 13.411};
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function searchCities(query) {
   fireEvent.changeText(await screen.findByLabelText('Search cities'), query);
@@ -15,10 +13,10 @@ test('a chosen city overrides the device position', async () => {
   renderScreen('CityPicker');
 
   await searchCities('sao paulo');
-  await pressButton('São Paulo, Brazil');
+  await pressControl('São Paulo, Brazil');
 
   expect(
-    await screen.findByRole('button', {name: /Events near São Paulo/}),
+    await findButton(/Events near São Paulo/),
   ).toBeOnTheScreen();
 });
 
@@ -29,10 +27,10 @@ test('My location replaces the chosen city', async () => {
     },
   });
 
-  await pressButton(/^My location/);
+  await pressControl(/^My location/);
 
   expect(
-    await screen.findByRole('button', {name: /Events near Chicago/}),
+    await findButton(/Events near Chicago/),
   ).toBeOnTheScreen();
 });
 
@@ -47,8 +45,8 @@ test('an unknown name shows the empty state', async () => {
 test('blocked location links to the system settings', async () => {
   const {device} = renderScreen('CityPicker', {device: {location: 'blocked'}});
 
-  await pressButton(/^My location/);
-  await pressButton('Open settings');
+  await pressControl(/^My location/);
+  await pressControl('Open settings');
 
   expect(device.settingsOpenCount).toBe(1);
 });

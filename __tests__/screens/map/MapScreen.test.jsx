@@ -1,16 +1,12 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  within,
-} from '@testing-library/react-native';
-
+import {fireEvent, screen, userEvent, within} from '@testing-library/react-native';
 import {FakeMapView} from '../../../dev/fakes/map/FakeMapView';
 import {FakeMarker} from '../../../dev/fakes/map/FakeMarker';
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
+import {findButton, pressControl} from '../../support/controls';
 import {buildEvent, getTimeFromNow} from '../../support/fixtures';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 import {setOnline} from '../../support/renderWithProviders';
+
 
 const SERVER_ERROR = createErrorResponse(500, {
   code: 'internal_error',
@@ -32,13 +28,7 @@ function renderMap({events = [], responses, ...options} = {}) {
   });
 }
 
-function findButton(name) {
-  return screen.findByRole('button', {name});
-}
 
-async function pressButton(name) {
-  await userEvent.press(await findButton(name));
-}
 
 async function findPreview() {
   return within(await screen.findByLabelText('Event preview'));
@@ -68,7 +58,7 @@ test('opens Event detail from the preview of a pin', async () => {
   const event = buildEvent();
   renderMap({events: [event]});
 
-  await pressButton(event.title);
+  await pressControl(event.title);
   await userEvent.press(await (await findPreview()).findByText(event.title));
 
   expect(getCurrentRoute()).toMatchObject({
@@ -79,7 +69,7 @@ test('opens Event detail from the preview of a pin', async () => {
 
 test('closes the preview on a press of the map', async () => {
   renderMap({events: [buildEvent()]});
-  await pressButton('Rooftop Jazz Night');
+  await pressControl('Rooftop Jazz Night');
   await findPreview();
 
   fireEvent.press(screen.getByTestId('map'), {lat: 41.9, lng: -87.6});
@@ -90,7 +80,7 @@ test('closes the preview on a press of the map', async () => {
 test('previews the title of a pin whose event fails to load', async () => {
   renderMap({events: [buildEvent()], responses: {getEvent: SERVER_ERROR}});
 
-  await pressButton('Rooftop Jazz Night');
+  await pressControl('Rooftop Jazz Night');
 
   const preview = await findPreview();
   expect(await preview.findByText('Rooftop Jazz Night')).toBeOnTheScreen();
@@ -101,7 +91,7 @@ test('splits a cluster on a press', async () => {
     events: [buildEvent(), buildEvent({title: 'Night Market', lat: 41.891})],
   });
 
-  await pressButton('2 events');
+  await pressControl('2 events');
 
   expect(await findButton('Night Market')).toBeOnTheScreen();
 });
@@ -110,7 +100,7 @@ test('lists all three events at one venue', async () => {
   const titles = ['Early Set', 'Main Set', 'Late Set'];
   renderMap({events: titles.map(title => buildEvent({title}))});
 
-  await pressButton('3 events at one venue');
+  await pressControl('3 events at one venue');
 
   const preview = await findPreview();
   for (const title of titles) {
@@ -156,17 +146,17 @@ test('offers to zoom out of an empty area', async () => {
   await findButton('Zoom out');
   const {lngDelta} = getRegion();
 
-  await pressButton('Zoom out');
+  await pressControl('Zoom out');
 
   expect(getRegion().lngDelta).toBeGreaterThan(lngDelta);
 });
 
 test('recenters on the position', async () => {
   const {device} = renderMap({events: [buildEvent({lat: 41.875})]});
-  await pressButton('Rooftop Jazz Night');
+  await pressControl('Rooftop Jazz Night');
   expect(getRegion()).not.toMatchObject(device.position);
 
-  await pressButton('Recenter map');
+  await pressControl('Recenter map');
 
   expect(getRegion()).toMatchObject(device.position);
 });
@@ -184,7 +174,7 @@ test('loads the pins on Retry after an error', async () => {
   await findButton('Retry');
   server.setResponses({listEventPins: {items: [buildEvent()]}});
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await findButton('Rooftop Jazz Night')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
+import {pressControl} from '../../support/controls';
 import {buildEvent, buildUser, createUuid} from '../../support/fixtures';
-import {pressControl} from '../../support/pressControl';
-import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
+import {renderScreen, waitForRoute} from '../../support/renderScreen';
 
 const VALUES = {
   title: 'Farmers’ market',
@@ -107,7 +107,7 @@ test('approves the version that the preview showed', async () => {
 
   await pressControl(`Approve ${event.title}`);
 
-  await waitFor(() => expect(getCurrentRoute().name).toBe('Moderation'));
+  await waitForRoute('Moderation');
   expect(server.getRequests('approveEvent')[0].body).toEqual({version: 5});
 });
 

@@ -1,12 +1,8 @@
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createScriptedPush} from '../../../dev/fakes/scriptedPush';
-import {
-  buildEvent,
-  buildFixture,
-  buildUser,
-  getTimeFromNow,
-} from '../../support/fixtures';
-import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
+import {findButton, pressControl} from '../../support/controls';
+import {buildEvent, buildFixture, buildUser, getTimeFromNow} from '../../support/fixtures';
+import {getCurrentRoute, renderScreen, waitForRoute} from '../../support/renderScreen';
 
 const EVENT = buildEvent();
 
@@ -43,7 +39,7 @@ test('opens the target of a notice and marks it as read', async () => {
     responses: {listNotifications: {items: [notification]}},
   });
 
-  await userEvent.press(await screen.findByRole('button', {name: /^Unread/}));
+  await pressControl(/^Unread/);
 
   expect(getCurrentRoute().params).toEqual({eventId: EVENT.id});
   expect(server.getRequests('markNotificationRead')).toMatchObject([
@@ -56,7 +52,7 @@ test('clears the unread state with Mark all as read', async () => {
   const {server} = renderWithPush('Notifications', {
     responses: {listNotifications: {items: [notification]}},
   });
-  const button = await screen.findByRole('button', {name: 'Mark all as read'});
+  const button = await findButton('Mark all as read');
   const readNotification = {...notification, readAt: getTimeFromNow(0)};
   server.setResponses({listNotifications: {items: [readNotification]}});
 
@@ -86,7 +82,7 @@ test('updates the bell and the app badge when a push arrives', async () => {
 
   await act(async () => push.emitMessage(buildNotification()));
 
-  await screen.findByRole('button', {name: 'Notifications, 2 unread'});
+  await findButton('Notifications, 2 unread');
   expect(push.state.badgeCount).toBe(2);
 });
 
@@ -113,7 +109,7 @@ test.each([
     pushOptions: {launchNotification: buildNotification({target})},
   });
 
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe(routeName));
+  await waitForRoute(routeName);
 });
 
 test('removes the reminders of an event that was cancelled', async () => {
@@ -133,4 +129,15 @@ test('removes the reminders of an event that was cancelled', async () => {
   );
 
   await waitFor(() => expect(push.state.reminders).toEqual([]));
+});
+
+test('the empty list leads to Discover, from organizer mode too', async () => {
+  renderWithPush('Notifications', {
+    user: buildUser({role: 'organizer'}),
+    preferences: {isOrganizerMode: true},
+  });
+
+  await pressControl('Find events');
+
+  expect(await screen.findByRole('tab', {name: 'Discover'})).toBeSelected();
 });

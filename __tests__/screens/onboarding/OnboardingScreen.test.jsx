@@ -1,7 +1,8 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {RootNavigator} from '../../../src/navigation/RootNavigator';
+import {pressControl} from '../../support/controls';
 import {buildUser} from '../../support/fixtures';
-import {getCurrentRoute} from '../../support/renderScreen';
+import {waitForRoute} from '../../support/renderScreen';
 import {renderWithProviders} from '../../support/renderWithProviders';
 
 function renderOnboarding({location = 'prompt', ...options} = {}) {
@@ -13,13 +14,10 @@ function renderOnboarding({location = 'prompt', ...options} = {}) {
   });
 }
 
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, {name}));
-}
 
 async function skipSteps(count) {
   for (let index = 0; index < count; index += 1) {
-    await pressControl('button', 'Skip');
+    await pressControl('Skip');
   }
 }
 
@@ -28,13 +26,13 @@ test('skipping every step opens Discover', async () => {
 
   await skipSteps(3);
 
-  await waitFor(() => expect(getCurrentRoute().name).toBe('Discover'));
+  await waitForRoute('Discover');
 });
 
 test('granting location moves on to the categories', async () => {
   renderOnboarding();
 
-  await pressControl('button', 'Use my location');
+  await pressControl('Use my location');
 
   expect(await screen.findByText('What are you into?')).toBeOnTheScreen();
 });
@@ -42,18 +40,18 @@ test('granting location moves on to the categories', async () => {
 test('denying location opens the city picker', async () => {
   renderOnboarding({location: 'denied'});
 
-  await pressControl('button', 'Use my location');
+  await pressControl('Use my location');
 
-  await waitFor(() => expect(getCurrentRoute().name).toBe('CityPicker'));
+  await waitForRoute('CityPicker');
 });
 
 test('saves the picked categories', async () => {
   const {server} = renderOnboarding();
   await skipSteps(1);
 
-  await pressControl('checkbox', 'Music');
-  await pressControl('checkbox', 'Outdoors');
-  await pressControl('button', 'Continue with 2');
+  await pressControl('Music', 'checkbox');
+  await pressControl('Outdoors', 'checkbox');
+  await pressControl('Continue with 2');
 
   expect(server.getRequests('updateCurrentUser')[0].body).toEqual({
     categories: ['music', 'outdoors'],
@@ -65,7 +63,7 @@ test('refuses a sixth category', async () => {
   renderOnboarding({user: buildUser({categories})});
   await skipSteps(1);
 
-  await pressControl('checkbox', 'Family');
+  await pressControl('Family', 'checkbox');
 
   expect(screen.getByRole('checkbox', {name: 'Family'})).not.toBeChecked();
 });
@@ -75,7 +73,7 @@ test('the last step requests notification permission', async () => {
   const requestPermission = jest.spyOn(platform.push, 'requestPermission');
   await skipSteps(2);
 
-  await pressControl('button', 'Turn on notifications');
+  await pressControl('Turn on notifications');
 
   expect(requestPermission).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton, renderOrganizerScreen} from '../../support/managedEvents';
+import {pressControl} from '../../support/controls';
+import {renderOrganizerScreen} from '../../support/managedEvents';
 import {getCurrentRoute} from '../../support/renderScreen';
 
 const DAILY_JOINS = [
@@ -40,7 +41,7 @@ test('shows the six totals', async () => {
 test('invites a new organizer to create an event', async () => {
   renderDashboard({dailyJoins: DAILY_JOINS});
 
-  await pressButton('Create an event');
+  await pressControl('Create an event');
 
   expect(getCurrentRoute().name).toBe('EventEditor');
 });
@@ -64,8 +65,20 @@ test('opens Event manage from a later page of the table', async () => {
       : {items: [{title: 'Open mic'}], nextCursor: 'next'},
   }));
 
-  await pressButton('Show more');
-  await pressButton('Late set, Views: 9, Saves: 0, Joins: 0, Entries: 3');
+  await pressControl('Show more');
+  await pressControl('Late set, Views: 9, Saves: 0, Joins: 0, Entries: 3');
 
   expect(getCurrentRoute().name).toBe('EventManage');
+});
+
+test('reloads the totals when its tab is opened again', async () => {
+  const dashboard = {dailyJoins: DAILY_JOINS, events: {items: [{}]}};
+  const {server} = renderDashboard(dashboard);
+  await screen.findByLabelText('Joins: 0');
+  await pressControl('Profile', 'tab');
+  server.setResponses({getDashboard: {...dashboard, totals: {joinCount: 3}}});
+
+  await pressControl('Dashboard', 'tab');
+
+  expect(await screen.findByLabelText('Joins: 3')).toBeOnTheScreen();
 });

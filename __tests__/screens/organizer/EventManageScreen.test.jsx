@@ -1,14 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
 import {storeDraft} from '../../../src/services/draftStore';
-import {
-  buildLocalDraft,
-  buildManagedEvent,
-  organizer,
-  pressButton,
-  renderEventScreen,
-  replaceText,
-} from '../../support/managedEvents';
+import {enterText, findButton, pressControl} from '../../support/controls';
+import {buildLocalDraft, buildManagedEvent, organizer, renderEventScreen} from '../../support/managedEvents';
 import {setOnline} from '../../support/renderWithProviders';
 
 const event = buildManagedEvent({
@@ -46,7 +40,7 @@ test('offers only Duplicate once the event has ended', async () => {
     allowedActions: [],
   });
 
-  await screen.findByRole('button', {name: 'Duplicate'});
+  await findButton('Duplicate');
 
   for (const name of ['Edit', 'Announce', 'Share', 'Cancel event']) {
     expect(screen.queryByRole('button', {name})).toBeNull();
@@ -65,20 +59,20 @@ test('withdraws a submission after a confirmation', async () => {
     allowedActions: ['submit'],
   };
   const {server} = renderEventScreen('EventManage', submitted);
-  await pressButton('Withdraw from review');
+  await pressControl('Withdraw from review');
   server.setResponses({withdrawEvent: draft, getManagedEvent: draft});
 
-  await pressButton('Withdraw');
+  await pressControl('Withdraw');
 
   expect(await screen.findByLabelText('Status: Draft')).toBeOnTheScreen();
 });
 
 test('does not cancel offline', async () => {
   const {server} = renderManage();
-  await pressButton('Cancel event');
+  await pressControl('Cancel event');
   await setOnline(false);
 
-  await pressButton('Yes, cancel it');
+  await pressControl('Yes, cancel it');
 
   expect(
     await screen.findByText('Connect to change this event.'),
@@ -94,13 +88,13 @@ test('counts a check-in beside the waitlist', async () => {
     },
   });
 
-  await pressButton('Check in Zoë');
+  await pressControl('Check in Zoë');
 
   expect(
     await screen.findByText('1 checked in · 3 on the waitlist'),
   ).toBeOnTheScreen();
   expect(
-    await screen.findByRole('button', {name: /Undo for Zoë/}),
+    await findButton(/Undo for Zoë/),
   ).toBeOnTheScreen();
 });
 
@@ -110,7 +104,7 @@ test.each([
 ])('shares a CSV with one BOM if the download %s it', async (_, csv) => {
   const {device} = renderManage({exportParticipants: csv});
 
-  await pressButton('Export CSV');
+  await pressControl('Export CSV');
 
   await waitFor(() => expect(device.shares).toHaveLength(1));
   expect(device.shares[0].text).toBe('\uFEFFdisplayName\r\n');
@@ -122,8 +116,8 @@ test.each([
 test('exports people who left from the menu', async () => {
   const {server} = renderManage({exportParticipants: ''});
 
-  await pressButton('More actions');
-  await pressButton('Export CSV with people who left');
+  await pressControl('More actions');
+  await pressControl('Export CSV with people who left');
 
   await waitFor(() =>
     expect(server.getRequests('exportParticipants')).toMatchObject([
@@ -139,10 +133,10 @@ test('keeps an announcement that the server refuses', async () => {
       message: 'Try again tomorrow.',
     }),
   });
-  await pressButton('Announce');
-  await replaceText('Message', 'Doors at 7.');
+  await pressControl('Announce');
+  await enterText('Message', 'Doors at 7.');
 
-  await pressButton('Send');
+  await pressControl('Send');
 
   expect(await screen.findByText('Try again tomorrow.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Doors at 7.');
@@ -152,7 +146,22 @@ test('leads back to unsaved changes', async () => {
   await storeDraft(organizer.id, buildLocalDraft(event, {title: 'Poetry'}));
   renderManage();
 
-  await pressButton('Continue');
+  await pressControl('Continue');
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Poetry');
+});
+
+test('lists the people whom a raised capacity admits', async () => {
+  const {server} = renderManage();
+  await screen.findByText('Zoë');
+  await pressControl('Edit');
+  await enterText('Capacity', '3');
+  server.setResponses({
+    updateEvent: {...event, capacity: 3, joinCount: 3, version: 2},
+    listParticipants: {items: [{displayName: 'Zoë'}, {displayName: 'Kim'}]},
+  });
+
+  await pressControl('Save changes');
+
+  expect(await screen.findByText('Kim')).toBeOnTheScreen();
 });

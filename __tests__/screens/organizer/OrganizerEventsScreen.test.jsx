@@ -1,13 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {NETWORK_ERROR} from '../../../dev/server/createInMemoryServer';
 import {storeDraft} from '../../../src/services/draftStore';
-import {
-  buildLocalDraft,
-  buildManagedEvent,
-  organizer,
-  pressButton,
-  renderOrganizerScreen,
-} from '../../support/managedEvents';
+import {pressControl} from '../../support/controls';
+import {buildLocalDraft, buildManagedEvent, organizer, renderOrganizerScreen} from '../../support/managedEvents';
 import {getCurrentRoute} from '../../support/renderScreen';
 
 function renderEvents(items, responses) {
@@ -37,7 +32,7 @@ test.each([
 ])('opens a %s event in %s', async (status, expectedRoute) => {
   renderEvents([buildManagedEvent({status})]);
 
-  await pressButton(/^Open mic/);
+  await pressControl(/^Open mic/);
 
   expect(getCurrentRoute().name).toBe(expectedRoute);
 });

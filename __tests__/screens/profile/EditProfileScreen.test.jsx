@@ -1,12 +1,9 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
+import {enterText, pressControl} from '../../support/controls';
 import {buildUser} from '../../support/fixtures';
-import {pressControl} from '../../support/pressControl';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 
-async function enterText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 test('saves the trimmed fields and leaves without a question', async () => {
   const user = buildUser({role: 'organizer', city: 'Chicago', categories: []});

@@ -1,9 +1,7 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
-import {
-  createErrorResponse,
-  NETWORK_ERROR,
-} from '../../../dev/server/createInMemoryServer';
+import {createErrorResponse, NETWORK_ERROR} from '../../../dev/server/createInMemoryServer';
 import {buildImageEdits} from '../../../src/screens/profile/photoEditor/imageEdits';
+import {findButton, pressControl} from '../../support/controls';
 import {buildUser} from '../../support/fixtures';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 
@@ -24,7 +22,7 @@ async function renderAndSave(responses) {
       ...responses,
     },
   });
-  await userEvent.press(await screen.findByRole('button', {name: 'Save'}));
+  await pressControl('Save');
   return view;
 }
 
@@ -55,7 +53,7 @@ test.each(['uploadMedia', 'updateCurrentUser'])(
     const {server} = await renderAndSave({
       [operationId]: createErrorResponse(503),
     });
-    const retryButton = await screen.findByRole('button', {name: 'Retry'});
+    const retryButton = await findButton('Retry');
     server.setResponses({uploadMedia: MEDIA, updateCurrentUser: buildUser()});
 
     await userEvent.press(retryButton);

@@ -1,12 +1,9 @@
-import {screen, waitFor} from '@testing-library/react-native';
-import {
-  NETWORK_ERROR,
-  PENDING_RESPONSE,
-} from '../../../dev/server/createInMemoryServer';
+import {screen} from '@testing-library/react-native';
+import {NETWORK_ERROR, PENDING_RESPONSE} from '../../../dev/server/createInMemoryServer';
 import {loadDrafts, storeDraft} from '../../../src/services/draftStore';
+import {findButton, pressControl} from '../../support/controls';
 import {buildUser} from '../../support/fixtures';
-import {pressControl} from '../../support/pressControl';
-import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
+import {getCurrentRoute, renderScreen, waitForRoute} from '../../support/renderScreen';
 
 test('shows the name, city, categories and coin balance', async () => {
   const user = buildUser({
@@ -34,7 +31,7 @@ test('gives a moderator the queue and no organizer mode', async () => {
   renderScreen('Profile', {user: buildUser({role: 'moderator'})});
 
   expect(
-    await screen.findByRole('button', {name: /^Moderation/}),
+    await findButton(/^Moderation/),
   ).toBeVisible();
   expect(screen.queryByText('Switch to organizer mode')).toBeNull();
 });
@@ -52,7 +49,7 @@ test('a participant becomes an organizer after confirming', async () => {
   await pressControl(/^Switch to organizer mode/);
   await pressControl('Start organizing');
 
-  await waitFor(() => expect(getCurrentRoute().name).toBe('Dashboard'));
+  await waitForRoute('Dashboard');
 });
 
 test('an organizer switches mode without a request', async () => {
@@ -63,7 +60,7 @@ test('an organizer switches mode without a request', async () => {
 
   await pressControl(/^Switch to organizer mode/);
 
-  await waitFor(() => expect(getCurrentRoute().name).toBe('Dashboard'));
+  await waitForRoute('Dashboard');
   expect(server.getRequests('acquireOrganizerRole')).toEqual([]);
 });
 
@@ -74,7 +71,7 @@ test('shows the chosen appearance', async () => {
   await pressControl('Dark', 'radio');
 
   expect(
-    await screen.findByRole('button', {name: 'Appearance, Dark'}),
+    await findButton('Appearance, Dark'),
   ).toBeVisible();
 });
 
@@ -89,7 +86,7 @@ test('removes the photo after confirming', async () => {
   await pressControl('Remove photo');
   await pressControl('Remove');
 
-  expect(await screen.findByRole('button', {name: 'Add photo'})).toBeVisible();
+  expect(await findButton('Add photo')).toBeVisible();
 });
 
 test('explains a refused camera permission', async () => {
@@ -104,20 +101,24 @@ test('explains a refused camera permission', async () => {
   ).toBeOnTheScreen();
 });
 
-test('Sign out warns about unsynced drafts and then discards them', async () => {
+describe('Sign out with an unsynced draft', () => {
   const user = buildUser({role: 'organizer'});
-  await storeDraft(user.id, {
-    id: 'draft-id',
-    values: {},
-    base: null,
-    syncError: 'Refused',
+
+  beforeEach(async () => {
+    const draft = {id: 'draft-id', values: {}, base: null, syncError: 'Refused'};
+    await storeDraft(user.id, draft);
+    renderScreen('Profile', {user, responses: {signOut: NETWORK_ERROR}});
+    await pressControl('Sign out');
   });
-  renderScreen('Profile', {user, responses: {signOut: NETWORK_ERROR}});
 
-  await pressControl('Sign out');
-  expect(await screen.findByText('1 draft not synced')).toBeVisible();
-  await pressControl('Discard and sign out');
+  test('warns first', async () => {
+    expect(await screen.findByText('1 draft not synced')).toBeVisible();
+  });
 
-  await waitFor(() => expect(getCurrentRoute().name).toBe('SignIn'));
-  expect(await loadDrafts(user.id)).toEqual([]);
+  test('discards the draft after the confirmation', async () => {
+    await pressControl('Discard and sign out');
+
+    await waitForRoute('SignIn');
+    expect(await loadDrafts(user.id)).toEqual([]);
+  });
 });

@@ -1,12 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {
-  createErrorResponse,
-  PENDING_RESPONSE,
-} from '../../../dev/server/createInMemoryServer';
+import {createErrorResponse, PENDING_RESPONSE} from '../../../dev/server/createInMemoryServer';
+import {pressControl} from '../../support/controls';
 import {buildUser} from '../../support/fixtures';
-import {pressControl} from '../../support/pressControl';
-import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
+import {getCurrentRoute, renderScreen, waitForRoute} from '../../support/renderScreen';
 
 const REFUSAL = createErrorResponse(503, {message: 'Try again later.'});
 
@@ -66,7 +63,7 @@ describe('account deletion', () => {
 
     await confirmDeletion();
 
-    await waitFor(() => expect(getCurrentRoute().name).toBe('SignIn'));
+    await waitForRoute('SignIn');
     expect(server.getRequests('requestAccountDeletion')).toHaveLength(1);
     expect(device.tokens).toBeNull();
   });

@@ -1,5 +1,6 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
+import {pressControl} from '../../support/controls';
 import {buildFixture, buildUser, getTimeFromNow} from '../../support/fixtures';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 import {setOnline} from '../../support/renderWithProviders';
@@ -81,7 +82,7 @@ test('sends no claim while offline', async () => {
 test('an unfinished challenge shows its progress and opens Discover', async () => {
   renderChallenges({listChallenges: buildChallengeList({count: 2})});
 
-  await userEvent.press(await screen.findByRole('button', {name: /2 of 5/}));
+  await pressControl(/2 of 5/);
 
   expect(getCurrentRoute().name).toBe('Discover');
 });
@@ -109,9 +110,7 @@ test('sharing the app opens the share sheet and pays the reward', async () => {
     recordAppShare: {amount: 10, coinBalance: 150},
   });
 
-  await userEvent.press(
-    await screen.findByRole('button', {name: /^Share Hereabouts/}),
-  );
+  await pressControl(/^Share Hereabouts/);
 
   expect(await screen.findByLabelText('Balance: 150 coins')).toBeOnTheScreen();
   expect(device.shares).toHaveLength(1);
@@ -124,9 +123,7 @@ test('the history shows credits and debits with their signs', async () => {
   ];
   renderChallenges({listCoinTransactions: {items}});
 
-  await userEvent.press(
-    await screen.findByRole('button', {name: 'Coin history'}),
-  );
+  await pressControl('Coin history');
 
   expect(await screen.findByText('−20')).toBeOnTheScreen();
   expect(screen.getByText('+50')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import {screen, userEvent} from '@testing-library/react-native';
+import {findButton} from '../../support/controls';
 import {buildDraw, buildWonDraw} from '../../support/drawFixtures';
 import {emitStreamEvent, getOpenStreams} from '../../support/eventStreams';
 import {renderScreen} from '../../support/renderScreen';
@@ -20,7 +21,7 @@ test('offers to find events when there are no entries', async () => {
   renderEntries([]);
 
   expect(
-    await screen.findByRole('button', {name: 'Find events'}),
+    await findButton('Find events'),
   ).toBeOnTheScreen();
 });
 
@@ -80,9 +81,7 @@ test.each([
 
 test('shows the prize code and instructions without a connection', async () => {
   renderEntries([buildWonDraw()]);
-  const button = await screen.findByRole('button', {
-    name: 'Show my prize code',
-  });
+  const button = await findButton('Show my prize code');
   await setOnline(false);
 
   await userEvent.press(button);

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {findButton, pressControl} from '../../support/controls';
 import {buildEvent} from '../../support/fixtures';
-import {pressControl} from '../../support/pressControl';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 import {setOnline} from '../../support/renderWithProviders';
 
@@ -21,7 +21,7 @@ test('sends one trimmed search when typing pauses', async () => {
   fireEvent.changeText(field, 'r');
   fireEvent.changeText(field, ' r&b 100% ');
 
-  await screen.findByRole('button', {name: /^Jazz,/});
+  await findButton(/^Jazz,/);
   expect(listSearchTexts(server)).toEqual(['r&b 100%']);
 });
 
@@ -36,7 +36,7 @@ test('says when nothing matches', async () => {
 test('does not show earlier results for a search typed offline', async () => {
   renderScreen('Search', {events: [buildEvent({title: 'Jazz'})]});
   await typeSearch('jazz');
-  await screen.findByRole('button', {name: /^Jazz,/});
+  await findButton(/^Jazz,/);
   await setOnline(false);
 
   await typeSearch('tacos');
