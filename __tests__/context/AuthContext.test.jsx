@@ -1,13 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {dehydrate, QueryClient} from '@tanstack/react-query';
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {createErrorResponse, PENDING_RESPONSE} from '../../dev/server/createInMemoryServer';
+import {
+  createErrorResponse,
+  PENDING_RESPONSE,
+} from '../../dev/server/createInMemoryServer';
 import {loadDrafts, storeDraft} from '../../src/services/draftStore';
-import {CURRENT_USER_KEY} from '../../src/services/queryClient';
+import {CURRENT_USER_KEY} from '../../src/services/queryKeys';
 import {createPersistOptions} from '../../src/services/queryPersistence';
 import {findButton, pressControl} from '../support/controls';
 import {buildEvent, buildUser} from '../support/fixtures';
-import {buildLocalDraft, buildManagedEvent, organizer, renderEventScreen, renderOrganizerScreen} from '../support/managedEvents';
+import {
+  buildLocalDraft,
+  buildManagedEvent,
+  organizer,
+  renderEventScreen,
+  renderOrganizerScreen,
+} from '../support/managedEvents';
 import {renderScreen, waitForRoute} from '../support/renderScreen';
 
 async function signOut() {

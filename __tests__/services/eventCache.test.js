@@ -1,9 +1,6 @@
 import {QueryClient} from '@tanstack/react-query';
-import {
-  getEventKey,
-  SAVED_EVENTS_KEY,
-  updateCachedEvent,
-} from '../../src/services/eventCache';
+import {updateCachedEvent} from '../../src/services/eventCache';
+import {getEventKey, SAVED_EVENTS_KEY} from '../../src/services/queryKeys';
 
 function createCache() {
   const queryClient = new QueryClient({

@@ -1,5 +1,5 @@
 import {dehydrate, QueryClient} from '@tanstack/react-query';
-import {CURRENT_USER_KEY} from '../../src/services/queryClient';
+import {CURRENT_USER_KEY} from '../../src/services/queryKeys';
 import {serializeCache} from '../../src/services/queryPersistence';
 
 function getStoredQueries(fillCache) {

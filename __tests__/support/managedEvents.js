@@ -2,7 +2,6 @@ import {buildDraftBase} from '../../src/utils/eventForm';
 import {buildFixture, buildUser} from './fixtures';
 import {renderScreen} from './renderScreen';
 
-
 export const organizer = buildUser({
   displayName: 'Blue Room Jazz',
   role: 'organizer',
@@ -50,5 +49,3 @@ export function renderEventScreen(name, event, {responses, ...options} = {}) {
     ...options,
   });
 }
-
-

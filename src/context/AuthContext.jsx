@@ -14,7 +14,7 @@ import {
   fetchCurrentUser,
   revokeSession,
 } from '../services/authService';
-import {CURRENT_USER_KEY} from '../services/queryClient';
+import {CURRENT_USER_KEY} from '../services/queryKeys';
 import {clearTokens, getTokens, saveTokens} from '../services/tokenStore';
 import {showToast} from '../utils/toast';
 import {usePlatform} from './PlatformContext';

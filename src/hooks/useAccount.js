@@ -7,7 +7,14 @@ import {
   requestAccountDeletion,
 } from '../services/accountService';
 import {clearDrafts} from '../services/draftStore';
-import {CURRENT_USER_KEY} from '../services/queryClient';
+import {
+  CHALLENGES_KEY,
+  COINS_KEY,
+  CURRENT_USER_KEY,
+  EVENTS_KEY,
+  ORGANIZERS_KEY,
+  REVIEWS_KEY,
+} from '../services/queryKeys';
 import {showToast} from '../utils/toast';
 import {useApiMutation} from './useApiMutation';
 import {useUpdateUser} from './useUpdateUser';
@@ -16,11 +23,11 @@ const EXPORT_FILE_NAME = 'hereabouts-data.json';
 
 // These queries show the profile or the reward for completing it.
 const PROFILE_QUERY_KEYS = [
-  ['organizers'],
-  ['reviews'],
-  ['events'],
-  ['challenges'],
-  ['coins'],
+  ORGANIZERS_KEY,
+  REVIEWS_KEY,
+  EVENTS_KEY,
+  CHALLENGES_KEY,
+  COINS_KEY,
 ];
 
 /** Save public profile fields. Takes useApiMutation's options. */

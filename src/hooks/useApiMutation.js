@@ -4,6 +4,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import {ApiError, getErrorMessage} from '../services/ApiError';
+import {invalidateKeys} from '../services/queryKeys';
 import {showToast} from '../utils/toast';
 
 /**
@@ -28,10 +29,6 @@ export function useApiMutation({
 }) {
   const queryClient = useQueryClient();
 
-  function invalidateQueries() {
-    invalidates.forEach(queryKey => queryClient.invalidateQueries({queryKey}));
-  }
-
   return useMutation({
     ...options,
     mutationFn: async variables => {
@@ -42,7 +39,7 @@ export function useApiMutation({
     },
     onSuccess: async (...args) => {
       await onSuccess?.(...args);
-      invalidateQueries();
+      invalidateKeys(queryClient, invalidates);
       if (successMessage) {
         showToast(successMessage, {type: 'success'});
       }
@@ -50,7 +47,7 @@ export function useApiMutation({
     onError: async (error, ...args) => {
       await onError?.(error, ...args);
       if (error.status === 409) {
-        invalidateQueries();
+        invalidateKeys(queryClient, invalidates);
       }
       if (!isErrorInline) {
         const type = error.code === 'offline' ? 'info' : 'error';

@@ -3,6 +3,7 @@ import {useCallback} from 'react';
 import {useAuth} from '../context/AuthContext';
 import {useLocation} from '../context/LocationContext';
 import {reportAppOpen} from '../services/authService';
+import {CHALLENGES_KEY} from '../services/queryKeys';
 import {useForegroundEffect} from './useForegroundEffect';
 import {useIsOnline} from './useIsOnline';
 
@@ -18,7 +19,7 @@ export function useAppOpenReport() {
       if (userId && isOnline) {
         // A failed report needs no message: the next open sends it again.
         await Promise.allSettled([reportAppOpen(devicePosition)]);
-        queryClient.invalidateQueries({queryKey: ['challenges']});
+        queryClient.invalidateQueries({queryKey: CHALLENGES_KEY});
       }
     }, [userId, isOnline, devicePosition, queryClient]),
   );

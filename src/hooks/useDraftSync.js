@@ -6,10 +6,10 @@ import {useCacheManagedEvent} from './useManagedEvents';
 
 /** Return a function that pushes the stored drafts if there is a connection. */
 export function useDraftSync() {
-  const userId = useAuth().user?.id;
+  const userId = useAuth().user.id;
   const cacheEvent = useCacheManagedEvent();
   return useCallback(() => {
-    if (userId && onlineManager.isOnline()) {
+    if (onlineManager.isOnline()) {
       syncDrafts(userId, cacheEvent);
     }
   }, [userId, cacheEvent]);

@@ -4,7 +4,7 @@ import {loadDrafts, subscribeToDrafts} from '../services/draftStore';
 
 /** Return the user's edits that only this phone has, most recent first. */
 export function useUnsyncedDrafts() {
-  const userId = useAuth().user?.id;
+  const userId = useAuth().user.id;
   const [drafts, setDrafts] = useState([]);
 
   useEffect(() => {

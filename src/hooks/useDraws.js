@@ -9,14 +9,20 @@ import {
   redeemPrize,
   saveDraw,
 } from '../services/drawService';
-import {CURRENT_USER_KEY} from '../services/queryClient';
+import {
+  COINS_KEY,
+  CURRENT_USER_KEY,
+  DRAWS_KEY,
+  EVENTS_KEY,
+  MANAGED_EVENTS_KEY,
+} from '../services/queryKeys';
 import {useApiMutation} from './useApiMutation';
 import {usePagedQuery} from './usePagedQuery';
-import {COINS_KEY, useRefetchOnFocus, useSetCoinBalance} from './useRewards';
+import {useRefetchOnFocus} from './useRefetchOnFocus';
+import {useSetCoinBalance} from './useRewards';
 
-export const DRAWS_KEY = ['draws'];
 const ENTERED_DRAWS_KEY = [...DRAWS_KEY, 'entered'];
-const EVENT_KEYS = [['events'], ['managedEvents']];
+const EVENT_KEYS = [EVENTS_KEY, MANAGED_EVENTS_KEY];
 
 function getDrawKey(drawId) {
   return [...DRAWS_KEY, 'detail', drawId];

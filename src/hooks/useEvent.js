@@ -1,8 +1,9 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useAuth} from '../context/AuthContext';
-import {findCachedCard, getEventKey} from '../services/eventCache';
+import {findCachedCard} from '../services/eventCache';
 import {fetchEvent, recordView} from '../services/eventService';
+import {getEventKey} from '../services/queryKeys';
 
 function buildPlaceholder(card) {
   return card && {...card, images: [card.coverUrl], announcements: []};

@@ -6,8 +6,8 @@ import {
 } from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
 import {useLocation} from '../context/LocationContext';
-import {CARD_STACK_KEY, FEED_KEY} from '../services/eventCache';
 import {fetchEvents, fetchFeedSuggestion} from '../services/eventService';
+import {CARD_STACK_KEY, EVENTS_KEY, FEED_KEY} from '../services/queryKeys';
 import {MAX_RADIUS_KM} from '../utils/filters';
 import {useFilters} from './useFilters';
 import {useIsOnline} from './useIsOnline';
@@ -55,7 +55,7 @@ export function useFeedSuggestion({excludeInteracted}) {
   const {position} = useLocation();
   const params = {...position, ...useFeedParams(excludeInteracted)};
   return useQuery({
-    queryKey: ['events', 'suggestion', params],
+    queryKey: [...EVENTS_KEY, 'suggestion', params],
     queryFn: ({signal}) => fetchFeedSuggestion({...params, signal}),
     enabled: useIsMutating() === 0,
     staleTime: 0,
@@ -70,7 +70,7 @@ export function useEventSearch(searchText) {
   const isOnline = useIsOnline();
   const params = {...position, radius: MAX_RADIUS_KM, q: searchText};
   return usePagedQuery({
-    queryKey: ['events', 'search', params],
+    queryKey: [...EVENTS_KEY, 'search', params],
     fetchPage: options => fetchEvents({...params, ...options}),
     // Offline, the previous results would never be replaced.
     placeholderData: isOnline ? keepPreviousData : undefined,

@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
-import {listEventPins} from '../services/mapService';
+import {fetchEventPins} from '../services/mapService';
+import {EVENTS_KEY} from '../services/queryKeys';
 import {MINUTE_MS} from '../utils/time';
 import {useFilters} from './useFilters';
 
@@ -10,8 +11,8 @@ export function useEventPins(bounds) {
   const params = {...bounds, ...filterParams};
 
   return useQuery({
-    queryKey: ['events', 'pins', params],
-    queryFn: ({signal}) => listEventPins(params, signal),
+    queryKey: [...EVENTS_KEY, 'pins', params],
+    queryFn: ({signal}) => fetchEventPins(params, signal),
     // The markers stay on the map while the next bounds load.
     placeholderData: keepPreviousData,
     // Subscribing again on focus refetches stale pins.

@@ -1,11 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {
-  EVENT_RELATION_SCOPE,
-  getEventKey,
-  SAVED_EVENTS_KEY,
-  updateCachedEvent,
-} from '../services/eventCache';
+import {EVENT_RELATION_SCOPE, updateCachedEvent} from '../services/eventCache';
 import {fetchSavedEvents, setFavorite} from '../services/eventService';
+import {getEventKey, SAVED_EVENTS_KEY} from '../services/queryKeys';
 import {useApiMutation} from './useApiMutation';
 import {usePagedQuery} from './usePagedQuery';
 

@@ -2,10 +2,14 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useCallback, useEffect, useState} from 'react';
 import {openEventStream} from '../services/eventStream';
-import {CURRENT_USER_KEY} from '../services/queryClient';
+import {
+  CURRENT_USER_KEY,
+  DRAWS_KEY,
+  invalidateKeys,
+} from '../services/queryKeys';
 import {subscribeToUserStream} from '../services/userStream';
 import {useDebouncedValue} from './useDebouncedValue';
-import {DRAWS_KEY, useDraw, useEnteredDraws} from './useDraws';
+import {useDraw, useEnteredDraws} from './useDraws';
 
 function applyTotals(draw, totals) {
   // Totals only grow, so the larger one is newer, whichever arrived last.
@@ -38,8 +42,7 @@ function useLiveTotals(draws, subscribe) {
     .join();
   useEffect(() => {
     if (statusChanges) {
-      queryClient.invalidateQueries({queryKey: DRAWS_KEY});
-      queryClient.invalidateQueries({queryKey: CURRENT_USER_KEY});
+      invalidateKeys(queryClient, [DRAWS_KEY, CURRENT_USER_KEY]);
     }
   }, [statusChanges, queryClient]);
 

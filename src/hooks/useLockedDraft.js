@@ -9,7 +9,7 @@ import {useDraftSync} from './useDraftSync';
  * until unmount. Returns undefined while loading and null if there is none.
  */
 export function useLockedDraft(eventId) {
-  const userId = useAuth().user?.id;
+  const userId = useAuth().user.id;
   const syncDrafts = useDraftSync();
   const [draft, setDraft] = useState();
 

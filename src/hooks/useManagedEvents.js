@@ -14,19 +14,32 @@ import {
   submitEvent,
   withdrawEvent,
 } from '../services/publishingService';
+import {
+  DRAWS_KEY,
+  EVENTS_KEY,
+  getEventKey,
+  getManagedEventKey,
+  invalidateKeys,
+  MANAGED_EVENTS_KEY,
+  ORGANIZERS_KEY,
+  PARTICIPANTS_KEY,
+} from '../services/queryKeys';
 import {formatQuantity} from '../utils/format';
 import {showToast} from '../utils/toast';
 import {useApiMutation} from './useApiMutation';
 import {usePagedQuery} from './usePagedQuery';
+import {useRefetchOnFocus} from './useRefetchOnFocus';
 
-const LIST_KEY = ['managedEvents', 'list'];
-const DASHBOARD_KEY = ['managedEvents', 'dashboard'];
-const DEPENDENT_KEYS = [LIST_KEY, DASHBOARD_KEY, ['events'], ['organizers']];
+const LIST_KEY = [...MANAGED_EVENTS_KEY, 'list'];
+const DASHBOARD_KEY = [...MANAGED_EVENTS_KEY, 'dashboard'];
+const DEPENDENT_KEYS = [
+  LIST_KEY,
+  DASHBOARD_KEY,
+  PARTICIPANTS_KEY,
+  EVENTS_KEY,
+  ORGANIZERS_KEY,
+];
 const OFFLINE_MESSAGE = 'Connect to change this event.';
-
-export function getManagedEventKey(eventId) {
-  return ['managedEvents', 'detail', eventId];
-}
 
 function mergeDashboardPages({pages}) {
   return {...pages[0], events: pages.flatMap(page => page.events.items)};
@@ -34,6 +47,7 @@ function mergeDashboardPages({pages}) {
 
 export function useDashboard() {
   const {user} = useAuth();
+  useRefetchOnFocus(DASHBOARD_KEY);
   return usePagedQuery({
     queryKey: DASHBOARD_KEY,
     fetchPage: options => fetchDashboard(user.id, options),
@@ -43,6 +57,7 @@ export function useDashboard() {
 }
 
 export function useManagedEvents() {
+  useRefetchOnFocus(LIST_KEY);
   return usePagedQuery({queryKey: LIST_KEY, fetchPage: fetchOwnEvents});
 }
 
@@ -65,9 +80,7 @@ export function useCacheManagedEvent() {
   return useCallback(
     event => {
       queryClient.setQueryData(getManagedEventKey(event.id), event);
-      DEPENDENT_KEYS.forEach(queryKey =>
-        queryClient.invalidateQueries({queryKey}),
-      );
+      invalidateKeys(queryClient, DEPENDENT_KEYS);
     },
     [queryClient],
   );
@@ -99,7 +112,7 @@ export function useWithdrawEvent(eventId) {
 export function useCancelEvent(eventId) {
   return useEventMutation(eventId, cancelEvent, {
     successMessage: 'Event cancelled.',
-    invalidates: [getManagedEventKey(eventId), ['draws']],
+    invalidates: [getManagedEventKey(eventId), DRAWS_KEY],
   });
 }
 
@@ -123,7 +136,7 @@ export function useDeleteEvent(eventId) {
 export function useCreateAnnouncement(eventId) {
   return useApiMutation({
     mutationFn: text => createAnnouncement(eventId, text),
-    invalidates: [['events', 'detail', eventId]],
+    invalidates: [getEventKey(eventId)],
     offlineMessage: 'Connect to send an announcement.',
     isErrorInline: true,
     onSuccess: ({recipientCount}) =>

@@ -7,16 +7,22 @@ import {
   rejectEvent,
   reverseDecision,
 } from '../services/moderationService';
+import {
+  EVENTS_KEY,
+  MODERATION_KEY,
+  ORGANIZERS_KEY,
+  REVIEWS_KEY,
+} from '../services/queryKeys';
 import {useApiMutation} from './useApiMutation';
 import {usePagedQuery} from './usePagedQuery';
 
 // Several moderators share the queue, and its content is not for storing.
 const QUEUE_OPTIONS = {staleTime: 0, meta: {persist: false}};
-const DECISION_KEYS = [['moderation'], ['events'], ['reviews'], ['organizers']];
+const DECISION_KEYS = [MODERATION_KEY, EVENTS_KEY, REVIEWS_KEY, ORGANIZERS_KEY];
 
 export function useModerationSummary() {
   return useQuery({
-    queryKey: ['moderation', 'summary'],
+    queryKey: [...MODERATION_KEY, 'summary'],
     queryFn: fetchModerationSummary,
     ...QUEUE_OPTIONS,
   });
@@ -25,7 +31,7 @@ export function useModerationSummary() {
 /** @param {'events' | 'reports' | 'decisions'} listName */
 export function useModerationList(listName, filters = {}) {
   return usePagedQuery({
-    queryKey: ['moderation', listName, filters],
+    queryKey: [...MODERATION_KEY, listName, filters],
     fetchPage: page => fetchModerationList(listName, filters, page),
     ...QUEUE_OPTIONS,
   });

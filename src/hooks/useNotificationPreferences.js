@@ -19,7 +19,7 @@ export function useNotificationPreferences() {
   });
 
   return {
-    preferences: Object.assign({}, user?.notifyPrefs, ...pendingChanges),
+    preferences: Object.assign({}, user.notifyPrefs, ...pendingChanges),
     setPreference: (name, isOn) => mutate({notifyPrefs: {[name]: isOn}}),
   };
 }

@@ -8,12 +8,11 @@ import {
   markAllNotificationsRead,
   markNotificationRead,
 } from '../services/notificationService';
+import {NOTIFICATIONS_KEY} from '../services/queryKeys';
 import {MINUTE_MS} from '../utils/time';
 import {useApiMutation} from './useApiMutation';
 import {useForegroundEffect} from './useForegroundEffect';
 import {usePagedQuery} from './usePagedQuery';
-
-export const NOTIFICATIONS_KEY = ['notifications'];
 
 export function useNotifications() {
   return usePagedQuery({

@@ -6,13 +6,13 @@ import {
   fetchParticipantsCsv,
   setCheckIn,
 } from '../services/organizerService';
+import {getManagedEventKey, PARTICIPANTS_KEY} from '../services/queryKeys';
 import {normalizeSearchText} from '../utils/text';
 import {useApiMutation} from './useApiMutation';
-import {getManagedEventKey} from './useManagedEvents';
 import {usePagedQuery} from './usePagedQuery';
 
 function getParticipantsKey(eventId) {
-  return ['managedEvents', 'participants', eventId];
+  return [...PARTICIPANTS_KEY, eventId];
 }
 
 export function useParticipants(eventId, query) {

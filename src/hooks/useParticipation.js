@@ -1,11 +1,12 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {usePlatform} from '../context/PlatformContext';
-import {EVENTS_KEY, updateCachedEvent} from '../services/eventCache';
+import {updateCachedEvent} from '../services/eventCache';
 import {
   fetchJoinedEvents,
   setJoined,
   setWaitlisted,
 } from '../services/eventService';
+import {EVENTS_KEY} from '../services/queryKeys';
 import {formatOrdinal} from '../utils/format';
 import {showToast} from '../utils/toast';
 import {useApiMutation} from './useApiMutation';
@@ -13,7 +14,7 @@ import {usePagedQuery} from './usePagedQuery';
 
 export function useJoinedEvents() {
   return usePagedQuery({
-    queryKey: ['events', 'joined'],
+    queryKey: [...EVENTS_KEY, 'joined'],
     fetchPage: options =>
       fetchJoinedEvents({includeWaitlisted: true, ...options}),
     refetchOnMount: 'always',

@@ -7,17 +7,28 @@ import {
   savePushToken,
 } from '../services/notificationService';
 import {deliverPush} from '../services/pushDelivery';
-import {CURRENT_USER_KEY} from '../services/queryClient';
+import {
+  COINS_KEY,
+  CURRENT_USER_KEY,
+  DRAWS_KEY,
+  EVENT_DETAILS_KEY,
+  EVENTS_KEY,
+  invalidateKeys,
+  MANAGED_EVENTS_KEY,
+  NOTIFICATIONS_KEY,
+  ORGANIZER_EVENTS_KEY,
+  ORGANIZERS_KEY,
+  REVIEWS_KEY,
+} from '../services/queryKeys';
 import {buildReminders} from '../utils/reminders';
-import {NOTIFICATIONS_KEY} from './useNotifications';
 
 /** The queries that a push of each type makes stale. */
 const STALE_KEYS_BY_TYPE = {
-  new_event: [['events', 'organizer']],
-  draw_result: [['draws'], ['coins'], ['managedEvents'], CURRENT_USER_KEY],
-  event_status: [['events'], ['managedEvents']],
-  announcement: [['events', 'detail']],
-  moderation: [['reviews'], ['managedEvents']],
+  new_event: [ORGANIZER_EVENTS_KEY],
+  draw_result: [DRAWS_KEY, COINS_KEY, MANAGED_EVENTS_KEY, CURRENT_USER_KEY],
+  event_status: [EVENTS_KEY, MANAGED_EVENTS_KEY],
+  announcement: [EVENT_DETAILS_KEY],
+  moderation: [REVIEWS_KEY, MANAGED_EVENTS_KEY, ORGANIZERS_KEY, DRAWS_KEY],
 };
 
 /** A query, so that it is repeated on reconnect and on return to the app. */
@@ -42,9 +53,7 @@ export function usePushDelivery() {
     () =>
       push.onMessage(notification => {
         const staleKeys = STALE_KEYS_BY_TYPE[notification.type] ?? [];
-        [NOTIFICATIONS_KEY, ...staleKeys].forEach(queryKey =>
-          queryClient.invalidateQueries({queryKey}),
-        );
+        invalidateKeys(queryClient, [NOTIFICATIONS_KEY, ...staleKeys]);
         // The server repeats an unacknowledged push, which is the retry.
         deliverPush(push, notification).catch(() => {});
       }),
@@ -55,11 +64,11 @@ export function usePushDelivery() {
 /** Keeps the device's reminders equal to those of the Going list. */
 export function useReminderSchedule() {
   const {push} = usePlatform();
-  const isEnabled = useAuth().user?.notifyPrefs.reminders;
+  const isEnabled = useAuth().user.notifyPrefs.reminders;
   const {data: events, dataUpdatedAt} = useQuery({
-    queryKey: ['events', 'reminders'],
+    queryKey: [...EVENTS_KEY, 'reminders'],
     queryFn: fetchReminderEvents,
-    enabled: isEnabled === true,
+    enabled: isEnabled,
     meta: {persist: false},
   });
 

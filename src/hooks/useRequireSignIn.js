@@ -2,7 +2,8 @@ import {useCallback, useEffect} from 'react';
 import {useAuth} from '../context/AuthContext';
 import {navigationRef} from '../navigation/navigationRef';
 
-let deferredAction = null;
+// `{action}` from the moment that a guest is sent to Sign-in.
+let pendingRequest = null;
 
 /** Return a function that runs `action` now or, for a guest, after Sign-in. */
 export function useRequireSignIn() {
@@ -12,7 +13,7 @@ export function useRequireSignIn() {
       if (isSignedIn) {
         action?.();
       } else {
-        deferredAction = action;
+        pendingRequest = {action};
         navigationRef.navigate('SignIn');
       }
     },
@@ -27,11 +28,11 @@ export function useRequireSignIn() {
 export function useResumeAfterSignIn(needsOnboarding) {
   const isSignedIn = useAuth().user !== null;
   useEffect(() => {
-    if (!isSignedIn || deferredAction === null) {
+    if (!isSignedIn || !pendingRequest) {
       return;
     }
-    const action = deferredAction;
-    deferredAction = null;
+    const {action} = pendingRequest;
+    pendingRequest = null;
     if (action) {
       action();
     } else if (needsOnboarding) {

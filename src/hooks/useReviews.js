@@ -1,6 +1,12 @@
 import {useQuery} from '@tanstack/react-query';
 import {useAuth} from '../context/AuthContext';
 import {
+  EVENTS_KEY,
+  FOLLOWS_KEY,
+  ORGANIZERS_KEY,
+  REVIEWS_KEY,
+} from '../services/queryKeys';
+import {
   createReview,
   deleteReview,
   fetchOwnReviews,
@@ -11,21 +17,22 @@ import {useApiMutation} from './useApiMutation';
 import {usePagedQuery} from './usePagedQuery';
 
 // Event cards carry the organizer's rating and the invitation to review.
-const REVIEW_KEYS = [['reviews'], ['organizers'], ['events'], ['follows']];
+const REVIEW_KEYS = [REVIEWS_KEY, ORGANIZERS_KEY, EVENTS_KEY, FOLLOWS_KEY];
 
-export function useOwnReviews(organizerId) {
+export function useOwnReviews(organizerId, options) {
   const {user} = useAuth();
   return useQuery({
-    queryKey: ['reviews', 'own', organizerId],
+    queryKey: [...REVIEWS_KEY, 'own', organizerId],
     queryFn: () => fetchOwnReviews(organizerId),
     enabled: user !== null,
+    ...options,
   });
 }
 
 /** `reviews` starts with the user's own, so that they are easy to find again. */
 export function useOrganizerReviews(organizerId) {
   const query = usePagedQuery({
-    queryKey: ['reviews', 'list', organizerId],
+    queryKey: [...REVIEWS_KEY, 'list', organizerId],
     fetchPage: page => fetchReviews(organizerId, page),
   });
   const {data: own} = useOwnReviews(organizerId);

@@ -1,9 +1,12 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
-import {useCallback, useEffect} from 'react';
+import {useEffect} from 'react';
 import {usePlatform} from '../context/PlatformContext';
 import {reportAppOpen} from '../services/authService';
-import {CURRENT_USER_KEY} from '../services/queryClient';
+import {
+  CHALLENGES_KEY,
+  COINS_KEY,
+  CURRENT_USER_KEY,
+} from '../services/queryKeys';
 import {
   claimChallenge,
   fetchChallenges,
@@ -13,21 +16,9 @@ import {
 import {showToast} from '../utils/toast';
 import {useApiMutation} from './useApiMutation';
 import {useNow} from './useNow';
-import {useOrganizerMode} from './useOrganizerMode';
 import {usePagedQuery} from './usePagedQuery';
-
-const CHALLENGES_KEY = ['challenges'];
-export const COINS_KEY = ['coins'];
-
-/** Refetch when the screen regains focus: other screens and users change rewards. */
-export function useRefetchOnFocus(queryKey) {
-  const queryClient = useQueryClient();
-  useFocusEffect(
-    useCallback(() => {
-      queryClient.invalidateQueries({queryKey}, {cancelRefetch: false});
-    }, [queryClient, queryKey]),
-  );
-}
+import {useRefetchOnFocus} from './useRefetchOnFocus';
+import {useShareLink} from './useShareLink';
 
 export function useSetCoinBalance() {
   const queryClient = useQueryClient();
@@ -36,16 +27,6 @@ export function useSetCoinBalance() {
       CURRENT_USER_KEY,
       user => user && {...user, coinBalance},
     );
-}
-
-/** Return a function that shows a segment of the Rewards tab, from any screen. */
-export function useOpenRewards() {
-  const navigation = useNavigation();
-  const {setOrganizerMode} = useOrganizerMode();
-  return segment => {
-    setOrganizerMode(false);
-    navigation.popTo('Tabs', {screen: 'Rewards', params: {segment}});
-  };
 }
 
 export function useChallenges() {
@@ -100,7 +81,8 @@ export function useClaimChallenge(challengeId) {
 }
 
 export function useShareApp() {
-  const {apiUrl, share} = usePlatform();
+  const {apiUrl} = usePlatform();
+  const shareLink = useShareLink();
   const setCoinBalance = useSetCoinBalance();
   const {mutate: reportShare} = useApiMutation({
     mutationFn: () => reportAppShare(),
@@ -117,13 +99,11 @@ export function useShareApp() {
   // The reward is paid as the sheet opens, because Android misreports completion.
   return function shareApp() {
     reportShare();
-    share
-      .shareLink({
-        title: 'Hereabouts',
-        message: 'I use Hereabouts to find things to do nearby.',
-        url: `${apiUrl}/`,
-      })
-      .catch(() => showToast('Sharing didn’t work.', {type: 'error'}));
+    shareLink({
+      title: 'Hereabouts',
+      message: 'I use Hereabouts to find things to do nearby.',
+      url: `${apiUrl}/`,
+    });
   };
 }
 

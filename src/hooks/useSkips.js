@@ -1,12 +1,9 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useAuth} from '../context/AuthContext';
 import {usePreference} from '../context/PreferencesContext';
-import {
-  CARD_STACK_KEY,
-  EVENT_RELATION_SCOPE,
-  removeCachedCard,
-} from '../services/eventCache';
+import {EVENT_RELATION_SCOPE, removeCachedCard} from '../services/eventCache';
 import {deleteAllSkips, setSkipped} from '../services/eventService';
+import {CARD_STACK_KEY} from '../services/queryKeys';
 import {useApiMutation} from './useApiMutation';
 
 const NO_IDS = [];

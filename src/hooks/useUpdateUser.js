@@ -1,6 +1,6 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {updateCurrentUser} from '../services/authService';
-import {CURRENT_USER_KEY} from '../services/queryClient';
+import {CURRENT_USER_KEY} from '../services/queryKeys';
 import {useApiMutation} from './useApiMutation';
 
 /** A mutation for `PATCH /me`. Takes useApiMutation's options. */

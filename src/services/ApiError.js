@@ -39,3 +39,8 @@ export function getErrorMessage(error) {
     ? error.message
     : 'Something went wrong. Please try again.';
 }
+
+/** True when the request got no response. */
+export function isConnectionError(error) {
+  return ['offline', 'timeout'].includes(error.code);
+}

@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import {onlineManager} from '@tanstack/react-query';
 import {apiClient} from './apiClient';
+import {isConnectionError} from './ApiError';
 
 const HEALTH_PATH = '/health';
 const PROBE_INTERVAL_MS = 5000;
@@ -8,8 +9,7 @@ const UNAVAILABLE_STATUSES = [502, 503, 504];
 
 function isUnreachableError(error) {
   return (
-    ['offline', 'timeout'].includes(error.code) ||
-    UNAVAILABLE_STATUSES.includes(error.status)
+    isConnectionError(error) || UNAVAILABLE_STATUSES.includes(error.status)
   );
 }
 

@@ -1,14 +1,7 @@
-export const EVENTS_KEY = ['events'];
-export const FEED_KEY = ['events', 'feed'];
-export const CARD_STACK_KEY = ['events', 'feed', 'cards'];
-export const SAVED_EVENTS_KEY = ['events', 'saved'];
+import {EVENTS_KEY, getEventKey} from './queryKeys';
 
 /** Mutations in this scope run in order, so an undo never passes its swipe. */
 export const EVENT_RELATION_SCOPE = {id: 'eventRelation'};
-
-export function getEventKey(eventId) {
-  return ['events', 'detail', eventId];
-}
 
 function updateCachedLists(queryClient, queryKey, updateItems) {
   updateCachedData(queryClient, queryKey, data => {

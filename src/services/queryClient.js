@@ -1,7 +1,6 @@
 import {QueryClient} from '@tanstack/react-query';
 
 export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
-export const CURRENT_USER_KEY = ['me'];
 
 function shouldRetryQuery(failureCount, error) {
   const isClientError = error.status >= 400 && error.status < 500;

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {hashKey} from '@tanstack/react-query';
-import {CACHE_MAX_AGE_MS, CURRENT_USER_KEY} from './queryClient';
+import {CACHE_MAX_AGE_MS} from './queryClient';
+import {CURRENT_USER_KEY} from './queryKeys';
 
 // Increment when a response shape changes; an older cache is then refetched.
 const CACHE_FORMAT_VERSION = '1';

@@ -10,7 +10,7 @@ export function countNumbers(ranges) {
   return ranges.reduce((sum, range) => sum + range.count, 0);
 }
 
-export function includesNumber(ranges, number) {
+function includesNumber(ranges, number) {
   return ranges.some(
     ({firstNumber, count}) =>
       number >= firstNumber && number < firstNumber + count,

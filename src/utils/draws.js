@@ -1,5 +1,5 @@
 import {countNumbers} from './drawVerification';
-import {formatQuantity} from './format';
+import {formatNumber, formatQuantity} from './format';
 import {formatDuration} from './time';
 
 export const CANCEL_REASON_LABELS = {
@@ -8,10 +8,6 @@ export const CANCEL_REASON_LABELS = {
   no_entries: 'No valid entries',
   moderation: 'Removed by a moderator',
 };
-
-export function formatNumber(number) {
-  return number.toLocaleString('en-US');
-}
 
 export function formatCoins(count) {
   return formatQuantity(count, 'coin');

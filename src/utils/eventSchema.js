@@ -1,6 +1,6 @@
 import {object, string} from 'yup';
 import {DAY_MS, parseWallClock} from './time';
-import {buildTextSchema} from './validation';
+import {buildCountSchema, buildTextSchema} from './validation';
 
 export const TEXT_LIMITS = {
   title: 80,
@@ -40,17 +40,7 @@ export const draftSchema = object({
       `An event can last at most ${MAX_DURATION_DAYS} days.`,
       buildDurationTest(durationMs => durationMs <= MAX_DURATION_DAYS * DAY_MS),
     ),
-  capacity: string()
-    .trim()
-    .test(
-      'range',
-      `Enter a whole number from 1 to ${MAX_CAPACITY.toLocaleString('en-US')}.`,
-      text =>
-        !text ||
-        (/^\d+$/.test(text) &&
-          Number(text) >= 1 &&
-          Number(text) <= MAX_CAPACITY),
-    ),
+  capacity: buildCountSchema({max: MAX_CAPACITY, isOptional: true}),
 });
 
 /** Whether the start has passed depends on the zone, so the server checks it. */

@@ -35,9 +35,9 @@ export function hasNarrowingFilters({date, categoryIds}) {
   return date !== DEFAULT_FILTERS.date || categoryIds.length > 0;
 }
 
-export function listCategoriesFavoritesFirst(favoriteIds) {
+export function listCategoriesStartingWith(firstIds) {
   return [
-    ...CATEGORIES.filter(({id}) => favoriteIds.includes(id)),
-    ...CATEGORIES.filter(({id}) => !favoriteIds.includes(id)),
+    ...CATEGORIES.filter(({id}) => firstIds.includes(id)),
+    ...CATEGORIES.filter(({id}) => !firstIds.includes(id)),
   ];
 }

@@ -12,9 +12,14 @@ export function formatCount(count) {
   return `${Math.floor((count * 10) / unit.size) / 10}${unit.suffix}`;
 }
 
+/** "1,200". */
+export function formatNumber(number) {
+  return number.toLocaleString('en-US');
+}
+
 /** "1 event", "3 events", "1,200 entries". */
 export function formatQuantity(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** "1st", "2nd", "11th". */

@@ -1,5 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {createErrorResponse, PENDING_RESPONSE} from '../../../dev/server/createInMemoryServer';
+import {
+  createErrorResponse,
+  PENDING_RESPONSE,
+} from '../../../dev/server/createInMemoryServer';
 import {RootNavigator} from '../../../src/navigation/RootNavigator';
 import {findButton, pressControl} from '../../support/controls';
 import {waitForRoute} from '../../support/renderScreen';
@@ -12,8 +15,6 @@ function renderFreshInstall(options) {
     ...options,
   });
 }
-
-
 
 test('a new user goes to Onboarding', async () => {
   renderFreshInstall({responses: {signIn: {isNewUser: true}}});
@@ -99,7 +100,5 @@ test('a refused refresh returns to Sign-in', async () => {
     },
   });
 
-  expect(
-    await findButton('Look around first'),
-  ).toBeOnTheScreen();
+  expect(await findButton('Look around first')).toBeOnTheScreen();
 });

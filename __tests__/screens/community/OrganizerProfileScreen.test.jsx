@@ -1,6 +1,14 @@
-import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {createErrorResponse, PENDING_RESPONSE} from '../../../dev/server/createInMemoryServer';
+import {
+  createErrorResponse,
+  PENDING_RESPONSE,
+} from '../../../dev/server/createInMemoryServer';
 import {findButton, pressControl} from '../../support/controls';
 import {buildFixture, buildUser} from '../../support/fixtures';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
@@ -44,9 +52,7 @@ test('shows Following before the server answers', async () => {
 
   await pressControl('Follow Blue Room Jazz');
 
-  expect(
-    await findButton('Following Blue Room Jazz'),
-  ).toBeOnTheScreen();
+  expect(await findButton('Following Blue Room Jazz')).toBeOnTheScreen();
 });
 
 test('rolls a refused follow back and says why', async () => {
@@ -58,9 +64,7 @@ test('rolls a refused follow back and says why', async () => {
   await pressControl('Follow Blue Room Jazz');
 
   expect(await screen.findByText(error.message)).toBeOnTheScreen();
-  expect(
-    await findButton('Follow Blue Room Jazz'),
-  ).toBeOnTheScreen();
+  expect(await findButton('Follow Blue Room Jazz')).toBeOnTheScreen();
 });
 
 test('asks a guest to sign in before following', async () => {

@@ -2,7 +2,12 @@ import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {NETWORK_ERROR} from '../../../dev/server/createInMemoryServer';
 import {navigationRef} from '../../../src/navigation/navigationRef';
 import {findButton, pressControl} from '../../support/controls';
-import {buildFixture, buildUser, createUuid, getTimeFromNow} from '../../support/fixtures';
+import {
+  buildFixture,
+  buildUser,
+  createUuid,
+  getTimeFromNow,
+} from '../../support/fixtures';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 
 const organizerId = createUuid();
@@ -155,7 +160,10 @@ test('reviews the invited event when the cached choice lacks it', async () => {
   server.setResponses({getOwnReviews: {reviewableEvents: EVENTS}});
 
   act(() =>
-    navigationRef.navigate('WriteReview', {organizerId, eventId: invitedEvent.id}),
+    navigationRef.navigate('WriteReview', {
+      organizerId,
+      eventId: invitedEvent.id,
+    }),
   );
 
   expect(await screen.findByText(invitedEvent.title)).toBeOnTheScreen();

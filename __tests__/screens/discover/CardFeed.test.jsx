@@ -1,14 +1,30 @@
-import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import {DeviceEventEmitter} from 'react-native';
 import {State} from 'react-native-gesture-handler';
-import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
 import {RootNavigator} from '../../../src/navigation/RootNavigator';
 import {pressControl} from '../../support/controls';
 import {buildEvent, getTimeFromNow} from '../../support/fixtures';
-import {getCurrentRoute, renderScreen, waitForRoute} from '../../support/renderScreen';
-import {renderWithProviders, setOnline} from '../../support/renderWithProviders';
+import {
+  getCurrentRoute,
+  renderScreen,
+  waitForRoute,
+} from '../../support/renderScreen';
+import {
+  renderWithProviders,
+  setOnline,
+} from '../../support/renderWithProviders';
 
 function buildEvents(count) {
   return Array.from({length: count}, (_, index) =>

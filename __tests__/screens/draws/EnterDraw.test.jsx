@@ -1,5 +1,8 @@
 import {screen, userEvent} from '@testing-library/react-native';
-import {createErrorResponse, NETWORK_ERROR} from '../../../dev/server/createInMemoryServer';
+import {
+  createErrorResponse,
+  NETWORK_ERROR,
+} from '../../../dev/server/createInMemoryServer';
 import {enterDraw, loadReceipt} from '../../../src/services/drawReceipts';
 import {findButton, pressControl} from '../../support/controls';
 import {buildDraw, startEntryServer} from '../../support/drawFixtures';
@@ -23,7 +26,6 @@ function renderEntryForm(drawOverrides, {coinBalance = 35, response} = {}) {
   return {...rendered, draw};
 }
 
-
 function listIdempotencyKeys(server) {
   return server
     .getRequests('enterDraw')
@@ -41,7 +43,7 @@ test('the stepper shows cost, balance and odds', async () => {
     screen.getByLabelText('Balance afterwards: 5 coins'),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Odds afterwards: 1 in 83')).toBeOnTheScreen();
-  });
+});
 
 test('the stepper stops at what the balance pays for', async () => {
   renderEntryForm({}, {coinBalance: 25});

@@ -7,8 +7,6 @@ import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 
 const user = buildUser({role: 'organizer'});
 
-
-
 function buildManagedDraw(overrides) {
   return buildDraw({
     redemption: {instructions: 'Ask at the bar.'},

@@ -2,7 +2,13 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
 import {loadDrafts, storeDraft} from '../../../src/services/draftStore';
 import {enterText, pressControl} from '../../support/controls';
-import {buildLocalDraft, buildManagedEvent, organizer, renderEventScreen, renderOrganizerScreen} from '../../support/managedEvents';
+import {
+  buildLocalDraft,
+  buildManagedEvent,
+  organizer,
+  renderEventScreen,
+  renderOrganizerScreen,
+} from '../../support/managedEvents';
 import {waitForRoute} from '../../support/renderScreen';
 import {setOnline} from '../../support/renderWithProviders';
 

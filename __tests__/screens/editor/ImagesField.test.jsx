@@ -1,7 +1,13 @@
 import {screen} from '@testing-library/react-native';
-import {NETWORK_ERROR, PENDING_RESPONSE} from '../../../dev/server/createInMemoryServer';
+import {
+  NETWORK_ERROR,
+  PENDING_RESPONSE,
+} from '../../../dev/server/createInMemoryServer';
 import {findButton, pressControl} from '../../support/controls';
-import {buildManagedEvent, renderEventScreen} from '../../support/managedEvents';
+import {
+  buildManagedEvent,
+  renderEventScreen,
+} from '../../support/managedEvents';
 
 const PICKED_IMAGE = {
   uri: 'file:///photo.jpg',
@@ -42,9 +48,7 @@ test('uploads every picked photo', async () => {
 
   await addPhoto('Choose from library');
 
-  expect(
-    await findButton('Image 2'),
-  ).toBeOnTheScreen();
+  expect(await findButton('Image 2')).toBeOnTheScreen();
 });
 
 test('offers no more images after the fifth', async () => {
@@ -65,9 +69,7 @@ test('retries a failed upload', async () => {
   server.setResponses({uploadMedia: {}});
   await pressControl('Retry');
 
-  expect(
-    await findButton('Image 2'),
-  ).toBeOnTheScreen();
+  expect(await findButton('Image 2')).toBeOnTheScreen();
 });
 
 test('does not save while a photo is uploading', async () => {

@@ -1,8 +1,16 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {createErrorResponse, PENDING_RESPONSE} from '../../../dev/server/createInMemoryServer';
+import {
+  createErrorResponse,
+  PENDING_RESPONSE,
+} from '../../../dev/server/createInMemoryServer';
 import {findButton, pressControl} from '../../support/controls';
-import {buildEvent, buildUser, createUuid, getTimeFromNow} from '../../support/fixtures';
+import {
+  buildEvent,
+  buildUser,
+  createUuid,
+  getTimeFromNow,
+} from '../../support/fixtures';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 import {setOnline} from '../../support/renderWithProviders';
 
@@ -27,7 +35,6 @@ function renderDetail(overrides, options) {
   }
   return {...view, event, scriptChange};
 }
-
 
 test.each([
   ['Full', {capacity: 2, joinCount: 2}],

@@ -4,7 +4,6 @@ import {renderScreen} from '../../support/renderScreen';
 
 const BERLIN = {name: 'Berlin', country: 'DE', lat: 52.524, lng: 13.411};
 
-
 async function searchCities(query) {
   fireEvent.changeText(await screen.findByLabelText('Search cities'), query);
 }
@@ -15,9 +14,7 @@ test('a chosen city overrides the device position', async () => {
   await searchCities('sao paulo');
   await pressControl('São Paulo, Brazil');
 
-  expect(
-    await findButton(/Events near São Paulo/),
-  ).toBeOnTheScreen();
+  expect(await findButton(/Events near São Paulo/)).toBeOnTheScreen();
 });
 
 test('My location replaces the chosen city', async () => {
@@ -29,9 +26,7 @@ test('My location replaces the chosen city', async () => {
 
   await pressControl(/^My location/);
 
-  expect(
-    await findButton(/Events near Chicago/),
-  ).toBeOnTheScreen();
+  expect(await findButton(/Events near Chicago/)).toBeOnTheScreen();
 });
 
 test('an unknown name shows the empty state', async () => {

@@ -1,4 +1,9 @@
-import {fireEvent, screen, userEvent, within} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  within,
+} from '@testing-library/react-native';
 import {FakeMapView} from '../../../dev/fakes/map/FakeMapView';
 import {FakeMarker} from '../../../dev/fakes/map/FakeMarker';
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
@@ -6,7 +11,6 @@ import {findButton, pressControl} from '../../support/controls';
 import {buildEvent, getTimeFromNow} from '../../support/fixtures';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 import {setOnline} from '../../support/renderWithProviders';
-
 
 const SERVER_ERROR = createErrorResponse(500, {
   code: 'internal_error',
@@ -27,8 +31,6 @@ function renderMap({events = [], responses, ...options} = {}) {
     ...options,
   });
 }
-
-
 
 async function findPreview() {
   return within(await screen.findByLabelText('Event preview'));

@@ -1,8 +1,17 @@
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createScriptedPush} from '../../../dev/fakes/scriptedPush';
 import {findButton, pressControl} from '../../support/controls';
-import {buildEvent, buildFixture, buildUser, getTimeFromNow} from '../../support/fixtures';
-import {getCurrentRoute, renderScreen, waitForRoute} from '../../support/renderScreen';
+import {
+  buildEvent,
+  buildFixture,
+  buildUser,
+  getTimeFromNow,
+} from '../../support/fixtures';
+import {
+  getCurrentRoute,
+  renderScreen,
+  waitForRoute,
+} from '../../support/renderScreen';
 
 const EVENT = buildEvent();
 

@@ -14,7 +14,6 @@ function renderOnboarding({location = 'prompt', ...options} = {}) {
   });
 }
 
-
 async function skipSteps(count) {
   for (let index = 0; index < count; index += 1) {
     await pressControl('Skip');

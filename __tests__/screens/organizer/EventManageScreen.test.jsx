@@ -2,7 +2,12 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
 import {storeDraft} from '../../../src/services/draftStore';
 import {enterText, findButton, pressControl} from '../../support/controls';
-import {buildLocalDraft, buildManagedEvent, organizer, renderEventScreen} from '../../support/managedEvents';
+import {
+  buildLocalDraft,
+  buildManagedEvent,
+  organizer,
+  renderEventScreen,
+} from '../../support/managedEvents';
 import {setOnline} from '../../support/renderWithProviders';
 
 const event = buildManagedEvent({
@@ -93,9 +98,7 @@ test('counts a check-in beside the waitlist', async () => {
   expect(
     await screen.findByText('1 checked in · 3 on the waitlist'),
   ).toBeOnTheScreen();
-  expect(
-    await findButton(/Undo for Zoë/),
-  ).toBeOnTheScreen();
+  expect(await findButton(/Undo for Zoë/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -2,7 +2,12 @@ import {screen} from '@testing-library/react-native';
 import {NETWORK_ERROR} from '../../../dev/server/createInMemoryServer';
 import {storeDraft} from '../../../src/services/draftStore';
 import {pressControl} from '../../support/controls';
-import {buildLocalDraft, buildManagedEvent, organizer, renderOrganizerScreen} from '../../support/managedEvents';
+import {
+  buildLocalDraft,
+  buildManagedEvent,
+  organizer,
+  renderOrganizerScreen,
+} from '../../support/managedEvents';
 import {getCurrentRoute} from '../../support/renderScreen';
 
 function renderEvents(items, responses) {

@@ -4,7 +4,6 @@ import {enterText, pressControl} from '../../support/controls';
 import {buildUser} from '../../support/fixtures';
 import {getCurrentRoute, renderScreen} from '../../support/renderScreen';
 
-
 test('saves the trimmed fields and leaves without a question', async () => {
   const user = buildUser({role: 'organizer', city: 'Chicago', categories: []});
   const {server} = renderScreen('EditProfile', {

@@ -1,5 +1,8 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
-import {createErrorResponse, NETWORK_ERROR} from '../../../dev/server/createInMemoryServer';
+import {
+  createErrorResponse,
+  NETWORK_ERROR,
+} from '../../../dev/server/createInMemoryServer';
 import {buildImageEdits} from '../../../src/screens/profile/photoEditor/imageEdits';
 import {findButton, pressControl} from '../../support/controls';
 import {buildUser} from '../../support/fixtures';

@@ -1,9 +1,16 @@
 import {screen} from '@testing-library/react-native';
-import {NETWORK_ERROR, PENDING_RESPONSE} from '../../../dev/server/createInMemoryServer';
+import {
+  NETWORK_ERROR,
+  PENDING_RESPONSE,
+} from '../../../dev/server/createInMemoryServer';
 import {loadDrafts, storeDraft} from '../../../src/services/draftStore';
 import {findButton, pressControl} from '../../support/controls';
 import {buildUser} from '../../support/fixtures';
-import {getCurrentRoute, renderScreen, waitForRoute} from '../../support/renderScreen';
+import {
+  getCurrentRoute,
+  renderScreen,
+  waitForRoute,
+} from '../../support/renderScreen';
 
 test('shows the name, city, categories and coin balance', async () => {
   const user = buildUser({
@@ -30,9 +37,7 @@ test('offers a guest Sign in', async () => {
 test('gives a moderator the queue and no organizer mode', async () => {
   renderScreen('Profile', {user: buildUser({role: 'moderator'})});
 
-  expect(
-    await findButton(/^Moderation/),
-  ).toBeVisible();
+  expect(await findButton(/^Moderation/)).toBeVisible();
   expect(screen.queryByText('Switch to organizer mode')).toBeNull();
 });
 
@@ -70,9 +75,7 @@ test('shows the chosen appearance', async () => {
   await pressControl('Appearance, System');
   await pressControl('Dark', 'radio');
 
-  expect(
-    await findButton('Appearance, Dark'),
-  ).toBeVisible();
+  expect(await findButton('Appearance, Dark')).toBeVisible();
 });
 
 test('removes the photo after confirming', async () => {
@@ -105,7 +108,12 @@ describe('Sign out with an unsynced draft', () => {
   const user = buildUser({role: 'organizer'});
 
   beforeEach(async () => {
-    const draft = {id: 'draft-id', values: {}, base: null, syncError: 'Refused'};
+    const draft = {
+      id: 'draft-id',
+      values: {},
+      base: null,
+      syncError: 'Refused',
+    };
     await storeDraft(user.id, draft);
     renderScreen('Profile', {user, responses: {signOut: NETWORK_ERROR}});
     await pressControl('Sign out');

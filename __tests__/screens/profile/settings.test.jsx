@@ -1,9 +1,16 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {createErrorResponse, PENDING_RESPONSE} from '../../../dev/server/createInMemoryServer';
+import {
+  createErrorResponse,
+  PENDING_RESPONSE,
+} from '../../../dev/server/createInMemoryServer';
 import {pressControl} from '../../support/controls';
 import {buildUser} from '../../support/fixtures';
-import {getCurrentRoute, renderScreen, waitForRoute} from '../../support/renderScreen';
+import {
+  getCurrentRoute,
+  renderScreen,
+  waitForRoute,
+} from '../../support/renderScreen';
 
 const REFUSAL = createErrorResponse(503, {message: 'Try again later.'});
 

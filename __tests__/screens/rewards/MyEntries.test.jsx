@@ -20,9 +20,7 @@ function emitTotals(draw, totals) {
 test('offers to find events when there are no entries', async () => {
   renderEntries([]);
 
-  expect(
-    await findButton('Find events'),
-  ).toBeOnTheScreen();
+  expect(await findButton('Find events')).toBeOnTheScreen();
 });
 
 test('updates totals and odds from the one user stream', async () => {

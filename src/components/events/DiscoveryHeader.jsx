@@ -1,23 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useLocation} from '../../context/LocationContext';
-import {NotificationButton} from '../../screens/notifications/NotificationButton';
-import {CoinBalanceButton} from '../../screens/rewards/CoinBalanceButton';
+import {useIsNarrowWindow} from '../../hooks/useWindowSize';
 import {sizes, spacing} from '../../theme';
+import {CoinBalanceButton} from '../CoinBalanceButton';
+import {NotificationButton} from '../NotificationButton';
 import {Header, Icon, IconButton, Logo, Row, Text, Touchable} from '../ui';
-
-const MIN_WIDTH_FOR_LOGO = 360;
 
 /** The header of Discover and Map. */
 export function DiscoveryHeader() {
   const navigation = useNavigation();
-  const {width} = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const areaName = useLocation().areaName ?? 'Choose a city';
 
   return (
     <Header>
       <Row gap={spacing.sm}>
-        {width >= MIN_WIDTH_FOR_LOGO && <Logo />}
+        {!isNarrow && <Logo />}
         <Touchable
           aria-label={`Events near ${areaName}. Change location`}
           onPress={() => navigation.navigate('CityPicker')}

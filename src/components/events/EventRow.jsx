@@ -25,7 +25,7 @@ function listBadges(event, now) {
 }
 
 /** An event in a list. A press calls `onOpen`, then opens Event detail. */
-export function EventRow({event, onOpen, style, children}) {
+export function EventRow({event, onOpen, children}) {
   const navigation = useNavigation();
   const now = useNow();
   const distanceText = useDistanceText(event);
@@ -41,7 +41,7 @@ export function EventRow({event, onOpen, style, children}) {
   }
 
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <Touchable
         aria-label={[event.title, timeText, venueText, ...badgeLabels].join(
           ', ',

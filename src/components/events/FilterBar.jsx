@@ -9,7 +9,7 @@ import {
   DEFAULT_FILTERS,
   getDateOption,
   hasSameCategories,
-  listCategoriesFavoritesFirst,
+  listCategoriesStartingWith,
 } from '../../utils/filters';
 import {ActionSheet, Chip} from '../ui';
 import {CategoryChip} from './CategoryChip';
@@ -60,7 +60,7 @@ export function FilterBar({hasRadius = true}) {
             }
           />
         )}
-        {listCategoriesFavoritesFirst(favoriteIds).map(category => (
+        {listCategoriesStartingWith(favoriteIds).map(category => (
           <CategoryChip
             key={category.id}
             category={category}

@@ -27,7 +27,7 @@ export function FilterSheet({isVisible, hasRadius, onClose}) {
           style={styles.reset}
         />
       }
-      footer={<Button label="Show events" onPress={onClose} />}
+
       onClose={onClose}>
       {hasRadius && (
         <RadiusSlider
@@ -66,6 +66,7 @@ export function FilterSheet({isVisible, hasRadius, onClose}) {
           ))}
         </ChipGroup>
       </View>
+      <Button label="Show events" onPress={onClose} />
     </Sheet>
   );
 }

@@ -13,7 +13,6 @@ export function Chip({
   icon,
   image,
   trailingIcon,
-  style,
   ...props
 }) {
   const {colors} = useTheme();
@@ -27,7 +26,7 @@ export function Chip({
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
-      style={[styles.target, style]}
+      style={styles.target}
       {...props}>
       <View style={[styles.pill, pillColors]}>
         {icon && <Icon name={icon} size={16} color={contentColor} />}

@@ -1,11 +1,10 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
+import {useIsShortWindow} from '../../hooks/useWindowSize';
 import {radii, shadows, spacing} from '../../theme';
 import {Button} from './Button';
 import {Illustration} from './Illustration';
 import {Text} from './Text';
-
-const COMPACT_WINDOW_HEIGHT = 700;
 
 /** `action` and `secondaryAction` are Button props. */
 export function EmptyState({
@@ -14,14 +13,12 @@ export function EmptyState({
   message,
   action,
   secondaryAction,
-  style,
 }) {
   const {colors} = useTheme();
-  const {height} = useWindowDimensions();
-  const circleSize = height < COMPACT_WINDOW_HEIGHT ? 96 : 148;
+  const circleSize = useIsShortWindow() ? 96 : 148;
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <View
         style={[
           styles.circle,

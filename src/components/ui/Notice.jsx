@@ -11,7 +11,9 @@ export function Notice({
   title,
   message,
   tone = 'accent',
-  icon = 'information-circle-outline',
+  icon = tone === 'danger'
+    ? 'alert-circle-outline'
+    : 'information-circle-outline',
   action,
   style,
 }) {

@@ -5,6 +5,9 @@ import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Row} from './Row';
 
+// The server's limit for search text.
+const MAX_SEARCH_LENGTH = 100;
+
 export function SearchField({
   label,
   value,
@@ -30,6 +33,7 @@ export function SearchField({
         placeholderTextColor={colors[secondary]}
         value={value}
         onChangeText={onChangeText}
+        maxLength={MAX_SEARCH_LENGTH}
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance={isDark ? 'dark' : 'light'}

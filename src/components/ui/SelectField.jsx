@@ -10,7 +10,7 @@ import {Touchable} from './Touchable';
 export function SelectField({
   label,
   value,
-  placeholder = 'Choose',
+
   leading,
   hasChevron = true,
   hint,
@@ -20,10 +20,11 @@ export function SelectField({
   style,
 }) {
   const {colors} = useTheme();
+  const shownValue = value || 'Choose';
   return (
     <Field label={label} hint={hint} error={error} style={style}>
       <Touchable
-        aria-label={`${label}, ${value || placeholder}`}
+        aria-label={`${label}, ${shownValue}`}
         onPress={onPress}
         style={[
           styles.control,
@@ -34,7 +35,7 @@ export function SelectField({
         ]}>
         {leading}
         <Text color={value ? 'text' : 'textSecondary'} style={styles.value}>
-          {value || placeholder}
+          {shownValue}
         </Text>
         {hasChevron && (
           <Icon name="chevron-forward" size={18} color="textSecondary" />

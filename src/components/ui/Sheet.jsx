@@ -10,7 +10,7 @@ import {SHEET_ANIMATION_MS, SheetPanel} from './SheetPanel';
  * state belongs in a component inside the sheet.
  *
  * @param {{isVisible: boolean, onClose: () => void, title?: string,
- *   headerAction?: object, footer?: object, children: object}} props
+ *   headerAction?: object,  children: object}} props
  */
 export function Sheet({isVisible, onClose, ...content}) {
   const [isMounted, setIsMounted] = useState(false);

@@ -31,7 +31,7 @@ export function SheetPanel({isVisible, onClose, content}) {
   if (isVisible && content !== shownContent) {
     setShownContent(content);
   }
-  const {title, headerAction, footer, children} = shownContent;
+  const {title, headerAction, children} = shownContent;
 
   useEffect(() => {
     if (isVisible) {
@@ -108,7 +108,6 @@ export function SheetPanel({isVisible, onClose, content}) {
                 </Row>
               ) : null}
               {children}
-              {footer}
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

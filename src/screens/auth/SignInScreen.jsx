@@ -13,6 +13,7 @@ import {
 import {useAuth} from '../../context/AuthContext';
 import {usePreference} from '../../context/PreferencesContext';
 import {useTheme} from '../../context/ThemeContext';
+import {PROVIDER_NAMES} from '../../data/providerNames';
 import {useBarOffset} from '../../hooks/useBottomInset';
 import {ApiError} from '../../services/ApiError';
 import {radii, spacing} from '../../theme';
@@ -20,11 +21,10 @@ import {LegalLinks} from './LegalLinks';
 import {PosterFan} from './PosterFan';
 import {ProviderButton} from './ProviderButton';
 
-const PROVIDERS = [
-  {id: 'apple', name: 'Apple'},
-  {id: 'google', name: 'Google'},
-  {id: 'facebook', name: 'Facebook'},
-];
+const PROVIDERS = Object.entries(PROVIDER_NAMES).map(([id, name]) => ({
+  id,
+  name,
+}));
 
 function getFailureMessage(error, provider) {
   return error instanceof ApiError
@@ -79,7 +79,6 @@ export function SignInScreen({navigation}) {
           {attempt.isError && (
             <Notice
               tone="danger"
-              icon="alert-circle-outline"
               message={getFailureMessage(attempt.error, attempt.variables)}
               action={{
                 label: 'Retry',

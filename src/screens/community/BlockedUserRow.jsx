@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {Avatar, Button, Card, ListRow} from '../../components/ui';
-import {useUnblockUser} from '../../hooks/useCommunity';
+import {useUnblockUser} from '../../hooks/useBlocks';
 import {spacing} from '../../theme';
 import {formatLocalDate} from '../../utils/time';
 

@@ -5,7 +5,7 @@ import {
   PagedList,
   Screen,
 } from '../../components/ui';
-import {useBlockedUsers} from '../../hooks/useCommunity';
+import {useBlockedUsers} from '../../hooks/useBlocks';
 import {BlockedUserRow} from './BlockedUserRow';
 
 export function BlockedUsersScreen({navigation}) {

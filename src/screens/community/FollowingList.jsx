@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {EmptyState, ListSkeleton, PagedList} from '../../components/ui';
-import {useFollowedOrganizers} from '../../hooks/useCommunity';
+import {useFollowedOrganizers} from '../../hooks/useFollows';
 import {FollowingRow} from './FollowingRow';
 
 export function FollowingList() {

@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
+import {FollowButton} from '../../components/community/FollowButton';
+import {OrganizerLink} from '../../components/community/OrganizerLink';
 import {Card} from '../../components/ui';
 import {spacing} from '../../theme';
-import {FollowButton} from './FollowButton';
-import {OrganizerLink} from './OrganizerLink';
 
 export function FollowingRow({organizer}) {
   return (

@@ -12,18 +12,22 @@ function selectEvents(reviewableEvents, eventId) {
 /** The form for `eventId`, or with a choice of events when that is not reviewable. */
 export function NewReview({organizerId, eventId}) {
   const navigation = useNavigation();
-  const query = useOwnReviews(organizerId);
+  // The cached events may lack `eventId`, so the form waits for a fresh copy.
+  const query = useOwnReviews(organizerId, {refetchOnMount: 'always'});
+  const data = query.isFetching ? undefined : query.data;
   // Fixed once loaded, so that a refetch cannot remove the form and its text.
   const [events, setEvents] = useState(null);
-  if (!events && query.data?.reviewableEvents.length) {
-    setEvents(selectEvents(query.data.reviewableEvents, eventId));
+  if (!events && data?.reviewableEvents.length) {
+    setEvents(selectEvents(data.reviewableEvents, eventId));
   }
 
   if (events) {
     return <ReviewForm events={events} />;
   }
   return (
-    <QueryScrollView query={query} skeleton={<ListSkeleton rowCount={2} />}>
+    <QueryScrollView
+      query={{...query, data}}
+      skeleton={<ListSkeleton rowCount={2} />}>
       {() => (
         <EmptyState
           illustration="star"

@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {EventRow} from '../../components/events/EventRow';
-import {Button, SectionTitle} from '../../components/ui';
-import {useOrganizerEvents} from '../../hooks/useCommunity';
-import {ShowMoreButton} from '../organizer/ShowMoreButton';
+import {Button, SectionTitle, ShowMoreButton} from '../../components/ui';
+import {useOrganizerEvents} from '../../hooks/useOrganizer';
 import {SectionEmptyState} from './SectionEmptyState';
 import {SectionFallback} from './SectionFallback';
 

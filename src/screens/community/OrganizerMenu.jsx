@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {BlockSheet} from '../../components/community/BlockSheet';
+import {ReportSheet} from '../../components/community/ReportSheet';
 import {ActionSheet, IconButton} from '../../components/ui';
 import {useAuth} from '../../context/AuthContext';
-import {useShareOrganizer} from '../../hooks/useCommunity';
+import {useShareOrganizer} from '../../hooks/useOrganizer';
 import {useRequireSignIn} from '../../hooks/useRequireSignIn';
-import {BlockSheet} from './BlockSheet';
-import {ReportSheet} from './ReportSheet';
 
 export function OrganizerMenu({organizer}) {
   const navigation = useNavigation();

@@ -11,7 +11,7 @@ import {
 import {
   useOrganizerProfile,
   useRefreshOrganizer,
-} from '../../hooks/useCommunity';
+} from '../../hooks/useOrganizer';
 import {spacing} from '../../theme';
 import {OrganizerEvents} from './OrganizerEvents';
 import {OrganizerHeader} from './OrganizerHeader';

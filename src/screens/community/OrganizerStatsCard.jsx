@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
+import {FollowButton} from '../../components/community/FollowButton';
 import {Card, Notice, Row, Stat} from '../../components/ui';
-import {useUnblockUser} from '../../hooks/useCommunity';
+import {useUnblockUser} from '../../hooks/useBlocks';
 import {spacing} from '../../theme';
 import {formatCount} from '../../utils/format';
-import {FollowButton} from './FollowButton';
 import {SocialLinks} from './SocialLinks';
 
 export function OrganizerStatsCard({organizer}) {

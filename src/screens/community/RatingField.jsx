@@ -1,10 +1,10 @@
 import {useField} from 'formik';
 import {StyleSheet} from 'react-native';
+import {RATINGS} from '../../components/community/StarRating';
 import {Field, Icon, Row, Text, Touchable} from '../../components/ui';
 import {usePlatform} from '../../context/PlatformContext';
 import {spacing} from '../../theme';
 import {formatQuantity} from '../../utils/format';
-import {RATINGS} from './StarRating';
 
 const RATING_LABELS = [
   'Tap to rate',

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
+import {StarRating} from '../../components/community/StarRating';
 import {Card, Text} from '../../components/ui';
 import {spacing} from '../../theme';
 import {formatQuantity} from '../../utils/format';
-import {StarRating} from './StarRating';
 
 export function RatingSummary({organizer}) {
   const {displayName, rating, reviewCount} = organizer;

@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
+import {StarRating} from '../../components/community/StarRating';
 import {Avatar, Badge, Card, Row, Text} from '../../components/ui';
 import {useAuth} from '../../context/AuthContext';
 import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/format';
 import {formatLocalDate} from '../../utils/time';
 import {ReviewMenu} from './ReviewMenu';
-import {StarRating} from './StarRating';
 
 export function ReviewCard({review}) {
   const {user} = useAuth();

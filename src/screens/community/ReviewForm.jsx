@@ -1,6 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
 import {Formik} from 'formik';
-import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {number, object, string} from 'yup';
 import {DiscardGuard} from '../../components/DiscardGuard';
@@ -15,6 +13,7 @@ import {
   ScreenScrollView,
   Text,
 } from '../../components/ui';
+import {useGoBackOnSuccess} from '../../hooks/useGoBackOnSuccess';
 import {useNow} from '../../hooks/useNow';
 import {useSaveReview} from '../../hooks/useReviews';
 import {spacing} from '../../theme';
@@ -32,16 +31,10 @@ const reviewSchema = object({
 
 /** Edits `review`, or writes a new one about one of `events`. */
 export function ReviewForm({events, review}) {
-  const navigation = useNavigation();
   const now = useNow();
   const {mutate: saveReview, isPending, isSuccess} = useSaveReview(review?.id);
 
-  // Leaves after the render in which DiscardGuard has been disabled.
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
+  useGoBackOnSuccess(isSuccess);
 
   function handleSubmit(values, {setErrors}) {
     saveReview(values, {onError: error => setErrors(error.fieldErrors ?? {})});

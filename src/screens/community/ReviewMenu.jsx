@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {BlockSheet} from '../../components/community/BlockSheet';
+import {ReportSheet} from '../../components/community/ReportSheet';
 import {ActionSheet, ConfirmSheet, IconButton} from '../../components/ui';
 import {useRequireSignIn} from '../../hooks/useRequireSignIn';
 import {useDeleteReview} from '../../hooks/useReviews';
-import {BlockSheet} from './BlockSheet';
-import {ReportSheet} from './ReportSheet';
 
 export function ReviewMenu({review, isOwn, style}) {
   const navigation = useNavigation();

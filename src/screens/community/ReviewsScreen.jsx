@@ -5,7 +5,7 @@ import {
   PagedList,
   Screen,
 } from '../../components/ui';
-import {useOrganizerProfile} from '../../hooks/useCommunity';
+import {useOrganizerProfile} from '../../hooks/useOrganizer';
 import {useOrganizerReviews} from '../../hooks/useReviews';
 import {RatingSummary} from './RatingSummary';
 import {ReviewCard} from './ReviewCard';

@@ -1,16 +1,11 @@
-import {Linking, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {IconButton, Row} from '../../components/ui';
 import {getSocialLinkKind} from '../../data/socialLinks';
+import {useOpenWebPage} from '../../hooks/useOpenWebPage';
 import {spacing} from '../../theme';
-import {showToast} from '../../utils/toast';
-
-function openLink(url) {
-  Linking.openURL(url).catch(() =>
-    showToast('That link couldn’t be opened.', {type: 'error'}),
-  );
-}
 
 export function SocialLinks({links}) {
+  const openWebPage = useOpenWebPage();
   if (links.length === 0) {
     return null;
   }
@@ -24,7 +19,7 @@ export function SocialLinks({links}) {
             role="link"
             icon={icon}
             label={name}
-            onPress={() => openLink(url)}
+            onPress={() => openWebPage(url)}
           />
         );
       })}

@@ -1,17 +1,17 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Badge, Icon, Photo, Row, Text} from '../../components/ui';
 import {usePlatform} from '../../context/PlatformContext';
 import {useTheme} from '../../context/ThemeContext';
 import {getCategory} from '../../data/categories';
 import {useDistanceText} from '../../hooks/useDistanceText';
 import {useNow} from '../../hooks/useNow';
+import {useIsShortWindow} from '../../hooks/useWindowSize';
 import {spacing} from '../../theme';
 import {getAvailabilityBadge} from '../../utils/eventAvailability';
 import {formatEventEnd, formatEventStart, isLive} from '../../utils/eventTime';
 import {joinDetails} from '../../utils/format';
 import {PosterFooter} from './PosterFooter';
 
-const COMPACT_WINDOW_HEIGHT = 700;
 const MAX_FONT_SCALE = 1.4;
 const SCRIM_LOCATIONS = [0, 0.42, 1];
 
@@ -21,7 +21,7 @@ export function EventPoster({event}) {
   const {colors} = useTheme();
   const now = useNow();
   const distanceText = useDistanceText(event);
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const isLiveNow = isLive(event, now);
   const availabilityBadge = getAvailabilityBadge(event, now);
   const timeText = isLiveNow

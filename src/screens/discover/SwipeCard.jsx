@@ -18,7 +18,7 @@ export const STACK_OFFSET = 14;
 
 const SCALE_STEP = 0.07;
 const PRESSED_SCALE = 0.99;
-const VEIL_OPACITY = 0.8;
+const OVERLAY_OPACITY = 0.8;
 const DEGREES_PER_POINT = 0.04;
 const TAP_TOLERANCE = 5;
 
@@ -52,8 +52,8 @@ export function SwipeCard({event, cardIds, motion}) {
       ],
     };
   });
-  const veilStyle = useAnimatedStyle(() => ({
-    opacity: depth.get() * VEIL_OPACITY,
+  const overlayStyle = useAnimatedStyle(() => ({
+    opacity: depth.get() * OVERLAY_OPACITY,
   }));
 
   function openEvent() {
@@ -78,7 +78,11 @@ export function SwipeCard({event, cardIds, motion}) {
         <SwipeLabel direction={SAVE_DIRECTION} offsetX={offsetX} />
         <SwipeLabel direction={SKIP_DIRECTION} offsetX={offsetX} />
         <Animated.View
-          style={[styles.veil, {backgroundColor: colors.border}, veilStyle]}
+          style={[
+            styles.overlay,
+            {backgroundColor: colors.border},
+            overlayStyle,
+          ]}
         />
       </Pressable>
     </Animated.View>
@@ -94,5 +98,5 @@ const styles = StyleSheet.create({
   },
   inert: {pointerEvents: 'none'},
   content: {flex: 1, overflow: 'hidden', borderRadius: radii.swipeCard},
-  veil: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+  overlay: {position: 'absolute', inset: 0, pointerEvents: 'none'},
 });

@@ -27,7 +27,7 @@ export function useSwipeHistory(feedKey) {
     return favoriteMutation.mutateAsync({eventId: event.id, isFavorite});
   }
 
-  function forgetSwipe(swipe) {
+  function removeSwipe(swipe) {
     setSwipes(current => current.filter(other => other !== swipe));
   }
 
@@ -39,7 +39,7 @@ export function useSwipeHistory(feedKey) {
       isSave ? setFavorite(event, true) : skips.addSkip(event.id),
     );
     if (!isSaved) {
-      forgetSwipe(swipe);
+      removeSwipe(swipe);
     }
     return isSaved;
   }
@@ -57,7 +57,7 @@ export function useSwipeHistory(feedKey) {
       return null;
     }
     prependCachedCard(queryClient, feedKey, event);
-    forgetSwipe(swipe);
+    removeSwipe(swipe);
     return swipe;
   }
 

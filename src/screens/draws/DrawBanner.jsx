@@ -1,7 +1,8 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button, Card, Illustration, Row, Text} from '../../components/ui';
 import {useCountUp} from '../../hooks/useCountUp';
 import {useNow} from '../../hooks/useNow';
+import {useIsNarrowWindow} from '../../hooks/useWindowSize';
 import {spacing} from '../../theme';
 import {
   formatCoins,
@@ -11,19 +12,17 @@ import {
 } from '../../utils/draws';
 import {joinDetails} from '../../utils/format';
 
-const NARROW_WINDOW_WIDTH = 360;
-
 /** `action` is the props of the Button at the end, if there is one. */
 export function DrawBanner({draw, entryCount, action}) {
   const now = useNow();
-  const {width} = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const totalEntries = useCountUp(draw.totalEntries);
   const isOpen = getDrawStatus(draw, now) === 'open';
 
   return (
     <Card background="accentBackground" style={styles.card}>
       <Row>
-        {width >= NARROW_WINDOW_WIDTH && <Illustration name="gift" />}
+        {!isNarrow && <Illustration name="gift" />}
         <View style={styles.texts}>
           <Text variant="bodyStrong" numberOfLines={3}>
             {isOpen ? 'Win: ' : 'Prize: '}

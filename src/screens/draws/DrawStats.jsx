@@ -3,7 +3,8 @@ import {Row, Stat} from '../../components/ui';
 import {useTheme} from '../../context/ThemeContext';
 import {useCountUp} from '../../hooks/useCountUp';
 import {radii, spacing} from '../../theme';
-import {formatNumber, formatOdds} from '../../utils/draws';
+import {formatOdds} from '../../utils/draws';
+import {formatNumber} from '../../utils/format';
 
 /** The viewer's entries and odds, around the live total. The organizer sees the draw's figures. */
 export function DrawStats({draw, style}) {

@@ -1,6 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {FormikProvider, useFormik} from 'formik';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {DiscardGuard} from '../../components/DiscardGuard';
 import {
@@ -12,6 +11,7 @@ import {
   ScreenScrollView,
 } from '../../components/ui';
 import {useSaveDraw} from '../../hooks/useDraws';
+import {useGoBackOnSuccess} from '../../hooks/useGoBackOnSuccess';
 import {useImageUpload} from '../../hooks/useImageUpload';
 import {showToast} from '../../utils/toast';
 import {CloseTimeField} from './CloseTimeField';
@@ -25,7 +25,6 @@ import {
 import {PrizeImageField} from './PrizeImageField';
 
 export function DrawTermsForm({event, draw}) {
-  const navigation = useNavigation();
   const {mutate, isPending, isSuccess} = useSaveDraw(event.id);
   const [initialValues] = useState(() =>
     buildFormValues(event, draw, Date.now()),
@@ -42,12 +41,7 @@ export function DrawTermsForm({event, draw}) {
     onSuccess: media => formik.setFieldValue('prizeImage', media.cardUrl),
   });
 
-  // Leaving in an effect lets DiscardGuard see first that the form is saved.
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
+  useGoBackOnSuccess(isSuccess);
 
   async function submitForm() {
     await formik.submitForm();

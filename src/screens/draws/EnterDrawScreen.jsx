@@ -1,10 +1,10 @@
 import {useState} from 'react';
+import {ReportSheet} from '../../components/community/ReportSheet';
 import {Header, IconButton, QueryScrollView, Screen} from '../../components/ui';
 import {useEnterDraw} from '../../hooks/useDraws';
 import {useLiveDraw} from '../../hooks/useLiveDraws';
-import {useRefetchOnFocus} from '../../hooks/useRewards';
-import {CURRENT_USER_KEY} from '../../services/queryClient';
-import {ReportSheet} from '../community/ReportSheet';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
+import {CURRENT_USER_KEY} from '../../services/queryKeys';
 import {DrawSkeleton} from './DrawSkeleton';
 import {EntryConfirmation} from './EntryConfirmation';
 import {EntryForm} from './EntryForm';

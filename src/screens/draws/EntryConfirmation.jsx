@@ -6,13 +6,13 @@ import {
   EmptyState,
   ScreenScrollView,
 } from '../../components/ui';
-import {useOpenRewards} from '../../hooks/useRewards';
+import {useOpenTab} from '../../hooks/useOpenTab';
 import {formatCoins, formatRanges} from '../../utils/draws';
 import {PrizeCard} from './PrizeCard';
 
 export function EntryConfirmation({draw, entry}) {
   const navigation = useNavigation();
-  const openRewards = useOpenRewards();
+  const openTab = useOpenTab();
   const numbers = `${entry.count === 1 ? 'number is' : 'numbers are'} ${formatRanges([entry])}`;
 
   return (
@@ -29,7 +29,7 @@ export function EntryConfirmation({draw, entry}) {
         <Button
           label="My entries"
           variant="secondary"
-          onPress={() => openRewards('entries')}
+          onPress={() => openTab('Rewards', {segment: 'entries'})}
           style={styles.button}
         />
         <Button

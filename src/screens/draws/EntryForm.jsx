@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {BottomBar, Button, Notice, QueryScrollView} from '../../components/ui';
 import {useAuth} from '../../context/AuthContext';
 import {useNow} from '../../hooks/useNow';
-import {useOpenRewards} from '../../hooks/useRewards';
+import {useOpenTab} from '../../hooks/useOpenTab';
 import {getErrorMessage} from '../../services/ApiError';
 import {isOutcomeUnknown} from '../../services/drawReceipts';
 import {spacing} from '../../theme';
@@ -19,7 +19,7 @@ import {PrizeCard} from './PrizeCard';
 export function EntryForm({query, entryMutation}) {
   const draw = query.data;
   const {user} = useAuth();
-  const openRewards = useOpenRewards();
+  const openTab = useOpenTab();
   const scrollViewRef = useRef(null);
   const [chosenCount, setChosenCount] = useState(1);
   const [isRulesChecked, setIsRulesChecked] = useState(false);
@@ -45,7 +45,7 @@ export function EntryForm({query, entryMutation}) {
       const message = `${getErrorMessage(error)} You won’t be charged twice.`;
       return (
         <>
-          <Notice tone="danger" icon="alert-circle-outline" message={message} />
+          <Notice tone="danger" message={message} />
           <Button label="Try again" onPress={() => mutate(variables)} />
         </>
       );
@@ -58,20 +58,18 @@ export function EntryForm({query, entryMutation}) {
           <Notice title={title} message={message} />
           <Button
             label={canEarnCoins ? 'Earn more coins' : 'See my entries'}
-            onPress={() => openRewards(canEarnCoins ? 'challenges' : 'entries')}
+            onPress={() =>
+              openTab('Rewards', {
+                segment: canEarnCoins ? 'challenges' : 'entries',
+              })
+            }
           />
         </>
       );
     }
     return (
       <>
-        {error && (
-          <Notice
-            tone="danger"
-            icon="alert-circle-outline"
-            message={error.message}
-          />
-        )}
+        {error && <Notice tone="danger" message={error.message} />}
         <Button
           label={`Enter for ${formatCoins((isPending ? variables.count : count) * draw.entryCost)}`}
           isPending={isPending}

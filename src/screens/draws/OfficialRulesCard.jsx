@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {Card, Divider, Field, Icon, ListRow, Text} from '../../components/ui';
+import {WebPageRow} from '../../components/WebPageRow';
 import {useNow} from '../../hooks/useNow';
-import {useOpenWebPage} from '../../hooks/useOpenWebPage';
 import {spacing} from '../../theme';
 import {formatVenueTime} from '../../utils/eventTime';
 
@@ -12,7 +12,6 @@ export function OfficialRulesCard({
   hasError,
   onCheckedChange,
 }) {
-  const openWebPage = useOpenWebPage();
   const deadline = formatVenueTime(draw.closesAt, draw.timeZone, useNow());
 
   return (
@@ -27,12 +26,10 @@ export function OfficialRulesCard({
         Google are not involved in any way.
       </Text>
       <Divider />
-      <ListRow
-        role="link"
+      <WebPageRow
         title="Read the full rules"
         icon="document-text-outline"
-        trailing={<Icon name="open-outline" size={18} color="textSecondary" />}
-        onPress={() => openWebPage('/draw-rules')}
+        path="/draw-rules"
       />
       {needsConsent && (
         <>

@@ -39,7 +39,6 @@ export function PrizeImageField({upload}) {
       {upload.status === 'error' && (
         <Notice
           tone="danger"
-          icon="alert-circle-outline"
           message={upload.errorMessage}
           action={upload.canRetry && {label: 'Retry', onPress: upload.retry}}
         />

@@ -1,12 +1,10 @@
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Card, Field, Icon, ListRow, Text} from '../../components/ui';
+import {Card, ExpandableRow, Field, Text} from '../../components/ui';
 import {spacing} from '../../theme';
 import {formatRanges} from '../../utils/draws';
 
 /** The inputs of the calculation, for someone who wants to repeat it elsewhere. */
 export function VerificationDetails({draw, verification}) {
-  const [isExpanded, setIsExpanded] = useState(false);
   const attemptIndex = verification.computed?.attemptIndex ?? 0;
   const valuesByLabel = {
     'Secret (seed)': draw.seed,
@@ -18,27 +16,15 @@ export function VerificationDetails({draw, verification}) {
 
   return (
     <Card style={styles.card}>
-      <ListRow
-        title="The calculation"
-        icon="calculator-outline"
-        aria-expanded={isExpanded}
-        trailing={
-          <Icon
-            name={isExpanded ? 'chevron-up' : 'chevron-down'}
-            size={18}
-            color="textSecondary"
-          />
-        }
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
-      {isExpanded &&
-        Object.entries(valuesByLabel).map(([label, value]) => (
+      <ExpandableRow title="The calculation" icon="calculator-outline">
+        {Object.entries(valuesByLabel).map(([label, value]) => (
           <Field key={label} label={label} style={styles.field}>
             <Text variant="caption" isTabular selectable>
               {value}
             </Text>
           </Field>
         ))}
+      </ExpandableRow>
     </Card>
   );
 }

@@ -1,27 +1,18 @@
-import {object, string} from 'yup';
-import {buildTextSchema} from '../../utils/validation';
+import {object} from 'yup';
+import {buildCountSchema, buildTextSchema} from '../../utils/validation';
 
 export const MAX_PRIZE_LENGTH = 80;
 export const MAX_INSTRUCTIONS_LENGTH = 500;
 const MAX_ENTRY_COST = 1000;
 const MAX_ENTRIES_PER_USER = 100;
 
-function buildCountSchema(max) {
-  return string().test(
-    'range',
-    `Enter a whole number from 1 to ${max}.`,
-    (text = '') =>
-      /^\d+$/.test(text.trim()) && Number(text) >= 1 && Number(text) <= max,
-  );
-}
-
 // The server checks `closesAt` against the clock, because that needs the event's zone.
 export const drawTermsSchema = object({
   prize: buildTextSchema({min: 3, max: MAX_PRIZE_LENGTH}).required(
     'Say what the winner gets.',
   ),
-  entryCost: buildCountSchema(MAX_ENTRY_COST),
-  maxEntriesPerUser: buildCountSchema(MAX_ENTRIES_PER_USER),
+  entryCost: buildCountSchema({max: MAX_ENTRY_COST}),
+  maxEntriesPerUser: buildCountSchema({max: MAX_ENTRIES_PER_USER}),
   redemptionInstructions: buildTextSchema({
     max: MAX_INSTRUCTIONS_LENGTH,
   }).required('Tell the winner how to collect the prize.'),

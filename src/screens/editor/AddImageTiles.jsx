@@ -28,9 +28,7 @@ export function AddImageTiles({remainingCount, onPickPhotos, onPickPoster}) {
   }
 
   async function pickLibraryPhotos() {
-    // Older Android pickers ignore the selection limit.
-    const images = await pickFromLibrary(remainingCount);
-    onPickPhotos(images.slice(0, remainingCount));
+    onPickPhotos(await pickFromLibrary(remainingCount));
   }
 
   return (

@@ -17,7 +17,6 @@ export function EditorNotices({event, syncError}) {
       {event?.rejectReason ? (
         <Notice
           tone="danger"
-          icon="alert-circle-outline"
           title="From the moderator"
           message={event.rejectReason}
         />

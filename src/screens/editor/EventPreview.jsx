@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {Header, Screen, ScreenScrollView} from '../../components/ui';
 import {useAuth} from '../../context/AuthContext';
-import {useOrganizerProfile} from '../../hooks/useCommunity';
 import {usePosters} from '../../hooks/useManagedEvents';
+import {useOrganizerProfile} from '../../hooks/useOrganizer';
 import {radii} from '../../theme';
 import {buildRequestBody} from '../../utils/eventForm';
 import {formatLocalDate} from '../../utils/time';

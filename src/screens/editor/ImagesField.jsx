@@ -50,7 +50,6 @@ export function ImagesField({uploads}) {
       {upload.status === 'error' && uploads.images.length > 0 && (
         <Notice
           tone="danger"
-          icon="alert-circle-outline"
           message={upload.errorMessage}
           action={
             upload.canRetry

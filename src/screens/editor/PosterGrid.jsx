@@ -7,9 +7,9 @@ import {
   Text,
   Touchable,
 } from '../../components/ui';
-import {CATEGORIES} from '../../data/categories';
 import {usePosters} from '../../hooks/useManagedEvents';
 import {radii, spacing} from '../../theme';
+import {listCategoriesStartingWith} from '../../utils/filters';
 
 /** The built-in posters by category, with those of `categoryId` first. */
 export function PosterGrid({categoryId, usedUrls, onPick}) {
@@ -23,10 +23,7 @@ export function PosterGrid({categoryId, usedUrls, onPick}) {
     );
   }
 
-  const categories = [
-    ...CATEGORIES.filter(({id}) => id === categoryId),
-    ...CATEGORIES.filter(({id}) => id !== categoryId),
-  ];
+  const categories = listCategoriesStartingWith([categoryId]);
   return categories.map(({id, name}) => (
     <View key={id} style={styles.section}>
       <Text variant="captionStrong" color="textSecondary">

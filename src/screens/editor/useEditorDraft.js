@@ -14,7 +14,7 @@ export function useEditorDraft({
   emptyValues,
   serverEvent,
 }) {
-  const userId = useAuth().user?.id;
+  const userId = useAuth().user.id;
   const [base, setBase] = useState(initialBase);
   const [hasStoreFailed, setHasStoreFailed] = useState(false);
   const {values} = form;

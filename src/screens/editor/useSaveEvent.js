@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useCacheManagedEvent} from '../../hooks/useManagedEvents';
-import {getErrorMessage} from '../../services/ApiError';
+import {getErrorMessage, isConnectionError} from '../../services/ApiError';
 import {
   DraftConflictError,
   isAutoSynced,
@@ -10,8 +10,6 @@ import {
 import {submitEvent} from '../../services/publishingService';
 import {buildFormValues, hasChanges} from '../../utils/eventForm';
 import {showToast} from '../../utils/toast';
-
-const CONNECTION_ERROR_CODES = ['offline', 'timeout'];
 
 const SAVED_MESSAGES = {
   draft: 'Draft saved.',
@@ -67,7 +65,7 @@ export function useSaveEvent(draft, {onFieldErrors}) {
       handleConflict(error);
     } else if (error.fieldErrors) {
       onFieldErrors(error.fieldErrors);
-    } else if (CONNECTION_ERROR_CODES.includes(error.code) && canSyncLater) {
+    } else if (isConnectionError(error) && canSyncLater) {
       showToast('Saved on this phone. It will sync when you’re online.');
       navigation.goBack();
     } else {

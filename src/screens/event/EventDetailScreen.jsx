@@ -9,6 +9,7 @@ import {
   ScreenScrollView,
 } from '../../components/ui';
 import {useEvent, useRecordEventView} from '../../hooks/useEvent';
+import {useOpenTab} from '../../hooks/useOpenTab';
 import {spacing} from '../../theme';
 import {EventActionBar} from './EventActionBar';
 import {EventDetailContent} from './EventDetailContent';
@@ -21,6 +22,7 @@ const NOT_FOUND_STATUSES = [404, 422];
 export function EventDetailScreen({navigation, route}) {
   const {eventId} = route.params;
   const query = useEvent(eventId);
+  const openTab = useOpenTab();
   const scrollY = useSharedValue(0);
   useRecordEventView(eventId);
 
@@ -38,7 +40,10 @@ export function EventDetailScreen({navigation, route}) {
               illustration="magnifier"
               title="This event isn’t available"
               message="It may have been removed, or the link may be wrong."
-              action={{label: 'Find other events', onPress: goBack}}
+              action={{
+                label: 'Find other events',
+                onPress: () => openTab('Discover'),
+              }}
             />
           ) : (
             <QueryFallback query={query} skeleton={<EventDetailSkeleton />} />

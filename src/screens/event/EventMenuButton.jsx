@@ -1,8 +1,8 @@
 import {useState} from 'react';
+import {BlockSheet} from '../../components/community/BlockSheet';
+import {ReportSheet} from '../../components/community/ReportSheet';
 import {ActionSheet, IconButton} from '../../components/ui';
 import {useRequireSignIn} from '../../hooks/useRequireSignIn';
-import {BlockSheet} from '../community/BlockSheet';
-import {ReportSheet} from '../community/ReportSheet';
 
 export function EventMenuButton({event, onBlocked}) {
   const requireSignIn = useRequireSignIn();

@@ -1,22 +1,14 @@
-import {StyleSheet, View} from 'react-native';
-import {ListRow} from '../../components/ui';
-import {useTheme} from '../../context/ThemeContext';
-import {radii, sizes} from '../../theme';
+import {StyleSheet} from 'react-native';
+import {ListRow, Tile} from '../../components/ui';
+import {sizes} from '../../theme';
 
 /** A tile and two lines of text. `children` sit at the end of the row. */
 export function FactRow({tile, title, subtitle, children}) {
-  const {colors} = useTheme();
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={
-        <View
-          aria-hidden
-          style={[styles.tile, {backgroundColor: colors.surfaceVariant}]}>
-          {tile}
-        </View>
-      }
+      leading={<Tile>{tile}</Tile>}
       trailing={children}
       style={styles.row}
     />
@@ -25,11 +17,4 @@ export function FactRow({tile, title, subtitle, children}) {
 
 const styles = StyleSheet.create({
   row: {minHeight: sizes.touchTarget, paddingVertical: 0},
-  tile: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.field,
-  },
 });

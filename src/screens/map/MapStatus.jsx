@@ -4,13 +4,14 @@ import {useTheme} from '../../context/ThemeContext';
 import {useFilters} from '../../hooks/useFilters';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {radii, shadows, sizes, spacing} from '../../theme';
+import {hasNarrowingFilters} from '../../utils/filters';
 
 /** Says why the map shows fewer pins than the user may expect. */
 export function MapStatus({query, isEmpty, onZoomOut}) {
   const {colors} = useTheme();
   const {filters, clearFilters} = useFilters();
   const isOnline = useIsOnline();
-  const hasFilters = filters.categoryIds.length > 0 || filters.date !== 'any';
+  const hasFilters = hasNarrowingFilters(filters);
   const style = [shadows.floating, {backgroundColor: colors.surface}];
 
   if (!isOnline) {
@@ -22,7 +23,6 @@ export function MapStatus({query, isEmpty, onZoomOut}) {
     return (
       <Notice
         tone="danger"
-        icon="alert-circle-outline"
         message="Events didn’t load."
         action={{label: 'Retry', onPress: () => query.refetch()}}
         style={shadows.floating}

@@ -8,7 +8,7 @@ import {
 } from '../../utils/mapRegion';
 
 // About 7 km across on a phone.
-const HOME_ZOOM = 12.8;
+const INITIAL_ZOOM = 12.8;
 const ZOOM_OUT_FACTOR = 4;
 
 /**
@@ -20,10 +20,10 @@ export function useMapCamera(center) {
   const mapRef = useRef(null);
   // An estimate, so that pins load before the map reports its region.
   const [region, setRegion] = useState(() =>
-    createRegionAtZoom(center, HOME_ZOOM, width, height / width),
+    createRegionAtZoom(center, INITIAL_ZOOM, width, height / width),
   );
   const regionRef = useRef(region);
-  const homeRegion = createRegionAtZoom(center, HOME_ZOOM, width);
+  const centeredRegion = createRegionAtZoom(center, INITIAL_ZOOM, width);
 
   function handleRegionChange(nextRegion) {
     regionRef.current = nextRegion;
@@ -52,12 +52,12 @@ export function useMapCamera(center) {
     zoom: getRegionZoom(region, width),
     mapProps: {
       ref: mapRef,
-      initialRegion: homeRegion,
+      initialRegion: centeredRegion,
       onRegionChangeComplete: handleRegionChange,
     },
     zoomTo,
     reveal,
-    recenter: () => mapRef.current.animateToRegion(homeRegion),
+    recenter: () => mapRef.current.animateToRegion(centeredRegion),
     zoomOut: () =>
       mapRef.current.animateToRegion(scaleRegion(region, ZOOM_OUT_FACTOR)),
   };

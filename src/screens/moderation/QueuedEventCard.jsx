@@ -16,7 +16,7 @@ export function QueuedEventCard({event}) {
   const isEdit = approvedValues !== null;
   const waitingTime = formatDuration(now - Date.parse(event.submittedAt));
   const schedule = joinDetails(formatEventStart(event, now), event.venueName);
-  const record = joinDetails(
+  const organizerSummary = joinDetails(
     organizer.displayName,
     `${organizer.publishedCount} published, ${organizer.rejectedCount} rejected`,
   );
@@ -24,7 +24,7 @@ export function QueuedEventCard({event}) {
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={`Preview ${event.title}, ${schedule}, ${record}`}
+        aria-label={`Preview ${event.title}, ${schedule}, ${organizerSummary}`}
         onPress={() =>
           navigation.navigate('ModerationPreview', {
             eventId: event.id,
@@ -53,7 +53,7 @@ export function QueuedEventCard({event}) {
               {schedule}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {record}
+              {organizerSummary}
             </Text>
           </View>
         </Row>

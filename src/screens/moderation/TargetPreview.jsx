@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
+import {StarRating} from '../../components/community/StarRating';
 import {Photo, Row, Text} from '../../components/ui';
-import {StarRating} from '../community/StarRating';
 import {InsetPanel} from './InsetPanel';
 
 /** What a report or decision is about. `content` is null once it is deleted. */

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Card, Illustration, Row, Text} from '../../components/ui';
+import {Card, Illustration, Row, Text, Tile} from '../../components/ui';
 import {useTheme} from '../../context/ThemeContext';
 import {radii, spacing} from '../../theme';
 import {formatTimeAgo} from '../../utils/time';
@@ -18,7 +18,6 @@ export function NotificationRow({notification, now, onPress}) {
   const {type, title, body, createdAt, readAt} = notification;
   const isUnread = readAt === null;
   const timeAgo = formatTimeAgo(createdAt, now);
-  const tileColor = isUnread ? colors.accentBackground : colors.surfaceVariant;
 
   return (
     <Card
@@ -26,9 +25,11 @@ export function NotificationRow({notification, now, onPress}) {
       aria-label={`${isUnread ? 'Unread. ' : ''}${title}. ${body} ${timeAgo}`}
       onPress={onPress}
       style={styles.card}>
-      <View style={[styles.tile, {backgroundColor: tileColor}]}>
+      <Tile
+        size={48}
+        background={isUnread ? 'accentBackground' : 'surfaceVariant'}>
         <Illustration name={ILLUSTRATIONS[type]} size={28} />
-      </View>
+      </Tile>
       <View style={styles.texts}>
         <Text variant={isUnread ? 'bodyStrong' : 'body'}>{title}</Text>
         <Text variant="caption" color="textSecondary">
@@ -51,13 +52,6 @@ export function NotificationRow({notification, now, onPress}) {
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', gap: spacing.md, padding: spacing.md},
-  tile: {
-    width: 48,
-    height: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.field,
-  },
   texts: {flex: 1, gap: 3},
   dot: {width: 8, height: 8, borderRadius: radii.pill},
 });

@@ -14,6 +14,7 @@ import {
   useUnreadCount,
 } from '../../hooks/useNotifications';
 import {useNow} from '../../hooks/useNow';
+import {useOpenTab} from '../../hooks/useOpenTab';
 import {NotificationRow} from './NotificationRow';
 import {useOpenNotification} from './useOpenNotification';
 
@@ -27,6 +28,7 @@ export function NotificationsScreen({navigation}) {
   const markAllRead = useMarkAllRead();
   const openNotification = useOpenNotification();
   const {isDenied, enablePush} = usePushPermission();
+  const openTab = useOpenTab();
   const now = useNow();
   const hasUnread =
     unreadCount > 0 || query.data?.some(item => item.readAt === null);
@@ -77,7 +79,7 @@ export function NotificationsScreen({navigation}) {
             message="Follow organizers and join events, and their news will appear here."
             action={{
               label: 'Find events',
-              onPress: () => navigation.popTo('Tabs'),
+              onPress: () => openTab('Discover'),
             }}
           />
         }

@@ -9,7 +9,7 @@ const MAX_DIAMETER = 260;
 const MIN_DIAMETER = 120;
 
 // `x` and `y` are offsets from the center, as fractions of the diameter.
-const SATELLITES = [
+const CATEGORY_POSITIONS = [
   {categoryId: 'music', x: -0.4, y: -0.3},
   {categoryId: 'food', x: 0.42, y: -0.27},
   {categoryId: 'outdoors', x: -0.45, y: 0.22},
@@ -41,7 +41,7 @@ export function OrbitIllustration({name}) {
           <View style={[getCircleStyle(0.52), discStyle]}>
             <Illustration name={name} size={diameter * 0.32} />
           </View>
-          {SATELLITES.map(({categoryId, x, y}) => (
+          {CATEGORY_POSITIONS.map(({categoryId, x, y}) => (
             <View
               key={categoryId}
               style={[

@@ -38,7 +38,6 @@ export function AnnouncementSheet({event, isVisible, onClose}) {
           {createAnnouncement.error && (
             <Notice
               tone="danger"
-              icon="alert-circle-outline"
               message={getErrorMessage(createAnnouncement.error)}
             />
           )}

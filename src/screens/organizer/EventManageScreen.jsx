@@ -2,6 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {Fragment, useState} from 'react';
 import {Header, IconButton, QueryScrollView, Screen} from '../../components/ui';
 import {useManagedEvent} from '../../hooks/useManagedEvents';
+import {MANAGED_EVENTS_KEY} from '../../services/queryKeys';
 import {ManagedDrawCard} from '../draws/ManagedDrawCard';
 import {EventActionTiles} from './EventActionTiles';
 import {EventManageSkeleton} from './EventManageSkeleton';
@@ -19,7 +20,7 @@ export function EventManageScreen({navigation, route}) {
   const hasMenu = Boolean(query.data?.publishedAt);
 
   function refreshScreen() {
-    return queryClient.invalidateQueries({queryKey: ['managedEvents']});
+    return queryClient.invalidateQueries({queryKey: MANAGED_EVENTS_KEY});
   }
 
   return (

@@ -1,12 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {ListCard, Photo, Row, Text, Touchable} from '../../components/ui';
+import {StyleSheet, View} from 'react-native';
+import {
+  ListCard,
+  Photo,
+  Row,
+  ShowMoreButton,
+  Text,
+  Touchable,
+} from '../../components/ui';
+import {useIsNarrowWindow} from '../../hooks/useWindowSize';
 import {spacing} from '../../theme';
 import {formatCount} from '../../utils/format';
 import {formatWallClock} from '../../utils/time';
-import {ShowMoreButton} from './ShowMoreButton';
 
-const MIN_WIDTH_FOR_PHOTOS = 360;
 const MAX_FONT_SCALE = 1.15;
 
 const COLUMNS = [
@@ -25,7 +31,7 @@ function buildRowLabel(event) {
 
 export function EventPerformanceTable({events, query}) {
   const navigation = useNavigation();
-  const hasPhotos = useWindowDimensions().width >= MIN_WIDTH_FOR_PHOTOS;
+  const hasPhotos = !useIsNarrowWindow();
 
   return (
     <>

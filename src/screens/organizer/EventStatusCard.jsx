@@ -4,7 +4,7 @@ import {Card, Icon, Photo, Row, Text} from '../../components/ui';
 import {useTheme} from '../../context/ThemeContext';
 import {useNow} from '../../hooks/useNow';
 import {spacing} from '../../theme';
-import {formatManagedTime, formatManagedTitle} from './eventSections';
+import {formatManagedTime, formatManagedTitle} from './managedEventRows';
 
 const DONE = {icon: 'checkmark-circle', color: 'successText'};
 const CURRENT = {icon: 'time', color: 'accentText'};

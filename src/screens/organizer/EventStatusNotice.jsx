@@ -17,7 +17,6 @@ function getNotice({group, publishedAt, rejectReason}) {
       title: 'Edit it, then submit again',
       message: rejectReason,
       tone: 'danger',
-      icon: 'alert-circle-outline',
     };
   }
   if (group === 'draft' && publishedAt) {

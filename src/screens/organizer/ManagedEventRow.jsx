@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Card, Icon, Photo, Text} from '../../components/ui';
 import {spacing} from '../../theme';
 
-/** `row` comes from buildSectionRows. */
+/** `row` comes from buildManagedRows. */
 export function ManagedEventRow({row}) {
   const navigation = useNavigation();
   return (

@@ -1,25 +1,12 @@
-import {
-  EmptyState,
-  Header,
-  PagedList,
-  Screen,
-  SectionTitle,
-} from '../../components/ui';
+import {EventList} from '../../components/events/EventList';
+import {NotificationButton} from '../../components/NotificationButton';
+import {EmptyState, Header, Screen} from '../../components/ui';
 import {useUnsyncedDrafts} from '../../hooks/useDrafts';
 import {useManagedEvents} from '../../hooks/useManagedEvents';
 import {useNow} from '../../hooks/useNow';
-import {NotificationButton} from '../notifications/NotificationButton';
-import {buildSectionRows} from './eventSections';
 import {ManagedEventRow} from './ManagedEventRow';
+import {buildManagedRows, getSectionTitle} from './managedEventRows';
 import {NewEventButton} from './NewEventButton';
-
-function renderRow({item}) {
-  return item.sectionTitle ? (
-    <SectionTitle title={item.sectionTitle} />
-  ) : (
-    <ManagedEventRow row={item} />
-  );
-}
 
 export function OrganizerEventsScreen({navigation}) {
   const query = useManagedEvents();
@@ -37,11 +24,11 @@ export function OrganizerEventsScreen({navigation}) {
           </>
         }
       />
-      <PagedList
+      <EventList
         query={query}
-        items={buildSectionRows(localDrafts, query.data ?? [], now)}
-        renderItem={renderRow}
-        getItemType={item => (item.sectionTitle ? 'section' : 'event')}
+        events={buildManagedRows(localDrafts, query.data ?? [], now)}
+        getSectionTitle={getSectionTitle}
+        renderEvent={row => <ManagedEventRow row={row} />}
         emptyState={
           <EmptyState
             illustration="calendar"

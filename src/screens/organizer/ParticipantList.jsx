@@ -1,12 +1,15 @@
 import {useState} from 'react';
-import {QueryFallback, SearchField, Skeleton, Text} from '../../components/ui';
+import {
+  QueryFallback,
+  SearchField,
+  ShowMoreButton,
+  Skeleton,
+  Text,
+} from '../../components/ui';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useParticipants} from '../../hooks/useParticipants';
 import {radii, sizes} from '../../theme';
 import {ParticipantRow} from './ParticipantRow';
-import {ShowMoreButton} from './ShowMoreButton';
-
-const MAX_SEARCH_LENGTH = 100;
 
 export function ParticipantList({event}) {
   const [searchText, setSearchText] = useState('');
@@ -17,7 +20,6 @@ export function ParticipantList({event}) {
       <SearchField
         label="Search by name"
         value={searchText}
-        maxLength={MAX_SEARCH_LENGTH}
         onChangeText={setSearchText}
       />
       {query.data === undefined && (

@@ -1,11 +1,12 @@
 import {FormikProvider, useFormik} from 'formik';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {DiscardGuard} from '../../components/DiscardGuard';
 import {BottomBar, Button, Header, Screen} from '../../components/ui';
 import {useAuth} from '../../context/AuthContext';
 import {useUpdateProfile} from '../../hooks/useAccount';
 import {useAndroidBack} from '../../hooks/useAndroidBack';
+import {useGoBackOnSuccess} from '../../hooks/useGoBackOnSuccess';
 import {showToast} from '../../utils/toast';
 import {HomeCitySearch} from './HomeCitySearch';
 import {ProfileFields} from './ProfileFields';
@@ -34,12 +35,7 @@ export function EditProfileScreen({navigation}) {
 
   useAndroidBack(isChoosingCity, () => setIsChoosingCity(false));
 
-  // Leaves in an effect, after the render that disables DiscardGuard.
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
+  useGoBackOnSuccess(isSuccess);
 
   function handleSave() {
     // The invalid field can be scrolled out of view.

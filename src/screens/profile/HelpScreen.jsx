@@ -5,10 +5,10 @@ import {
   ScreenScrollView,
   SectionTitle,
 } from '../../components/ui';
+import {WebPageRow} from '../../components/WebPageRow';
 import {Footnote} from './Footnote';
 import {HelpTopic} from './HelpTopic';
 import {HELP_TOPICS} from './helpTopics';
-import {WebPageRow} from './WebPageRow';
 
 export function HelpScreen({navigation}) {
   return (

@@ -6,11 +6,11 @@ import {
   Screen,
   ScreenScrollView,
 } from '../../components/ui';
+import {WebPageRow} from '../../components/WebPageRow';
 import {useAuth} from '../../context/AuthContext';
+import {PROVIDER_NAMES} from '../../data/providerNames';
 import {DownloadDataRow} from './DownloadDataRow';
 import {Footnote} from './Footnote';
-import {PROVIDER_NAMES} from './providerNames';
-import {WebPageRow} from './WebPageRow';
 
 export function PrivacyScreen({navigation}) {
   const {user} = useAuth();

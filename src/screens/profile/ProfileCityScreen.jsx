@@ -13,7 +13,7 @@ export function ProfileCityScreen({navigation}) {
 
   return (
     <HomeCitySearch
-      cityName={user?.city}
+      cityName={user.city}
       onChange={handleChange}
       onClose={navigation.goBack}
     />

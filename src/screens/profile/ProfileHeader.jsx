@@ -1,15 +1,14 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {CoinBalanceButton} from '../rewards/CoinBalanceButton';
+import {StyleSheet, View} from 'react-native';
+import {CoinBalanceButton} from '../../components/CoinBalanceButton';
 import {Header, Text} from '../../components/ui';
 import {getCategory} from '../../data/categories';
+import {useIsShortWindow} from '../../hooks/useWindowSize';
 import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/format';
 import {ProfilePhotoButton} from './ProfilePhotoButton';
 
-const COMPACT_WINDOW_HEIGHT = 700;
-
 export function ProfileHeader({user}) {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const categoryNames = user.categories.map(id => getCategory(id).name);
   const details = joinDetails(user.city, categoryNames.join(', '));
   const textProps = {

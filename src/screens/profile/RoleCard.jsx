@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   ConfirmSheet,
@@ -8,6 +8,7 @@ import {
   ListRow,
 } from '../../components/ui';
 import {useBecomeOrganizer} from '../../hooks/useAccount';
+import {useOpenTab} from '../../hooks/useOpenTab';
 import {useOrganizerMode} from '../../hooks/useOrganizerMode';
 
 const ROWS = {
@@ -31,27 +32,18 @@ const ROWS = {
 /** The mode switch or, for a moderator, who has no organizer mode, the queue. */
 export function RoleCard({role}) {
   const navigation = useNavigation();
-  const {isOrganizerMode, setOrganizerMode} = useOrganizerMode();
+  const {isOrganizerMode} = useOrganizerMode();
+  const openTab = useOpenTab();
   const becomeOrganizer = useBecomeOrganizer();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  const switchMode = useCallback(
-    isOrganizer => {
-      setOrganizerMode(isOrganizer);
-      navigation.popTo('Tabs', {
-        screen: isOrganizer ? 'Dashboard' : 'Discover',
-      });
-    },
-    [navigation, setOrganizerMode],
-  );
 
   // The organizer tabs exist only once the new role has rendered.
   useEffect(() => {
     if (isConfirming && role === 'organizer') {
       setIsConfirming(false);
-      switchMode(true);
+      openTab('Dashboard');
     }
-  }, [isConfirming, role, switchMode]);
+  }, [isConfirming, role, openTab]);
 
   const {illustration, ...rowProps} = {
     moderator: {
@@ -60,7 +52,7 @@ export function RoleCard({role}) {
     },
     organizer: {
       ...(isOrganizerMode ? ROWS.participantMode : ROWS.organizerMode),
-      onPress: () => switchMode(!isOrganizerMode),
+      onPress: () => openTab(isOrganizerMode ? 'Discover' : 'Dashboard'),
     },
     participant: {...ROWS.organizerMode, onPress: () => setIsConfirming(true)},
   }[role];

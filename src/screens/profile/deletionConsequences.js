@@ -1,5 +1,5 @@
+import {PROVIDER_NAMES} from '../../data/providerNames';
 import {formatQuantity} from '../../utils/format';
-import {PROVIDER_NAMES} from './providerNames';
 
 /** Return ListRow props for each effect that deletion has on `user`. */
 export function listDeletionConsequences(user) {

@@ -7,8 +7,9 @@ import {
   Text,
 } from '../../components/ui';
 import {useNow} from '../../hooks/useNow';
-import {useChallenges, useRefetchOnFocus} from '../../hooks/useRewards';
-import {CURRENT_USER_KEY} from '../../services/queryClient';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
+import {useChallenges} from '../../hooks/useRewards';
+import {CURRENT_USER_KEY} from '../../services/queryKeys';
 import {spacing} from '../../theme';
 import {formatDuration} from '../../utils/time';
 import {ChallengeRow} from './ChallengeRow';

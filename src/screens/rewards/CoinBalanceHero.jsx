@@ -10,7 +10,8 @@ import Animated, {
 import {Illustration, Row, Text} from '../../components/ui';
 import {useCountUp} from '../../hooks/useCountUp';
 import {spacing} from '../../theme';
-import {formatCoins, formatNumber} from '../../utils/draws';
+import {formatCoins} from '../../utils/draws';
+import {formatNumber} from '../../utils/format';
 
 /** The large balance in a Header. It counts up and the coin bounces on a credit. */
 export function CoinBalanceHero({balance}) {

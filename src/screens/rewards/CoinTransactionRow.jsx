@@ -1,8 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {Card, ListRow, Text} from '../../components/ui';
 import {spacing} from '../../theme';
-import {formatNumber} from '../../utils/draws';
-import {joinDetails} from '../../utils/format';
+import {formatNumber, joinDetails} from '../../utils/format';
 import {formatLocalDate} from '../../utils/time';
 import {RewardTile} from './RewardTile';
 

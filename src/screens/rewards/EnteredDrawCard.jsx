@@ -7,9 +7,9 @@ import {
   CANCEL_REASON_LABELS,
   formatDrawStatus,
   formatEntries,
-  formatNumber,
   getDrawStatus,
 } from '../../utils/draws';
+import {formatNumber} from '../../utils/format';
 import {formatWallClock} from '../../utils/time';
 import {CheckDrawRow} from '../draws/CheckDrawRow';
 import {DrawStats} from '../draws/DrawStats';

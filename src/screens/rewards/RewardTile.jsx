@@ -1,23 +1,9 @@
-import {StyleSheet, View} from 'react-native';
-import {Illustration} from '../../components/ui';
-import {useTheme} from '../../context/ThemeContext';
-import {radii, sizes} from '../../theme';
+import {Illustration, Tile} from '../../components/ui';
 
 export function RewardTile({illustration}) {
-  const {colors} = useTheme();
   return (
-    <View style={[styles.tile, {backgroundColor: colors.surfaceVariant}]}>
+    <Tile>
       <Illustration name={illustration} size={28} />
-    </View>
+    </Tile>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.field,
-  },
-});

@@ -1,3 +1,4 @@
+import {CoinBalanceButton} from '../../components/CoinBalanceButton';
 import {SignInPrompt} from '../../components/SignInPrompt';
 import {
   Header,
@@ -7,7 +8,6 @@ import {
 } from '../../components/ui';
 import {useAuth} from '../../context/AuthContext';
 import {ChallengesSegment} from './ChallengesSegment';
-import {CoinBalanceButton} from './CoinBalanceButton';
 import {CoinBalanceHero} from './CoinBalanceHero';
 import {EntriesSegment} from './EntriesSegment';
 

@@ -14,8 +14,6 @@ import {useRecentSearches} from '../../hooks/useRecentSearches';
 import {SearchResults} from './SearchResults';
 import {SearchSuggestions} from './SearchSuggestions';
 
-const MAX_SEARCH_LENGTH = 100;
-
 export function SearchScreen({navigation}) {
   const {position} = useLocation();
   const {addSearch} = useRecentSearches();
@@ -53,7 +51,6 @@ export function SearchScreen({navigation}) {
             placeholder="Events, venues, organizers"
             isInHeader
             autoFocus
-            maxLength={MAX_SEARCH_LENGTH}
             value={inputText}
             onChangeText={setInputText}
             onSubmitEditing={() => searchText && addSearch(searchText)}

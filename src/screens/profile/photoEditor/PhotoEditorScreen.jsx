@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
@@ -10,6 +10,7 @@ import {
   Screen,
   Text,
 } from '../../../components/ui';
+import {useGoBackOnSuccess} from '../../../hooks/useGoBackOnSuccess';
 import {spacing} from '../../../theme';
 import {CropControls} from './CropControls';
 import {CropStage} from './CropStage';
@@ -19,7 +20,7 @@ import {PHOTO_FILTERS} from './photoFilters';
 import {useSavePhoto} from './useSavePhoto';
 
 // The toolbar above the stage plus the controls below it.
-const CHROME_HEIGHT = 280;
+const CONTROLS_HEIGHT = 280;
 
 export function PhotoEditorScreen({navigation, route}) {
   const {image} = route.params;
@@ -30,11 +31,7 @@ export function PhotoEditorScreen({navigation, route}) {
   const {savePhoto, isSaving, isSaved, progress, errorMessage, canRetry} =
     useSavePhoto();
 
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
+  useGoBackOnSuccess(isSaved);
 
   function handleSave() {
     const edits = buildImageEdits(
@@ -76,7 +73,7 @@ export function PhotoEditorScreen({navigation, route}) {
           image={image}
           colorMatrix={filter.colorMatrix}
           width={width}
-          height={Math.min(width, height - top - bottom - CHROME_HEIGHT)}
+          height={Math.min(width, height - top - bottom - CONTROLS_HEIGHT)}
         />
         {isSaving && (
           <ProgressBar
@@ -88,7 +85,6 @@ export function PhotoEditorScreen({navigation, route}) {
         {errorMessage ? (
           <Notice
             tone="danger"
-            icon="alert-circle-outline"
             title="Your photo wasn’t changed"
             message={errorMessage}
             action={canRetry && {label: 'Retry', onPress: handleSave}}

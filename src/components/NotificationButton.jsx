@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {IconButton, Text} from '../../components/ui';
-import {useTheme} from '../../context/ThemeContext';
-import {useUnreadCount} from '../../hooks/useNotifications';
-import {useRequireSignIn} from '../../hooks/useRequireSignIn';
-import {radii, spacing} from '../../theme';
+import {useTheme} from '../context/ThemeContext';
+import {useUnreadCount} from '../hooks/useNotifications';
+import {useRequireSignIn} from '../hooks/useRequireSignIn';
+import {radii, spacing} from '../theme';
+import {IconButton, Text} from './ui';
 
 const MAX_SHOWN_COUNT = 9;
 

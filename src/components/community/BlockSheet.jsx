@@ -1,5 +1,5 @@
 import {ConfirmSheet} from '../../components/ui';
-import {useBlockUser} from '../../hooks/useCommunity';
+import {useBlockUser} from '../../hooks/useBlocks';
 
 /** `user` needs `id` and `displayName`. */
 export function BlockSheet({isVisible, user, onClose, onBlocked}) {

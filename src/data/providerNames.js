@@ -1,5 +1,6 @@
+/** In the order of the Sign-in screen. */
 export const PROVIDER_NAMES = {
-  google: 'Google',
   apple: 'Apple',
+  google: 'Google',
   facebook: 'Facebook',
 };

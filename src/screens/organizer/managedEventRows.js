@@ -72,21 +72,17 @@ function buildLocalDraftRow(draft) {
   };
 }
 
-/** List rows, with a `{sectionTitle}` row before each group of `events`. */
-export function buildSectionRows(localDrafts, events, now) {
+export function getSectionTitle(row) {
+  return SECTION_TITLES[row.group];
+}
+
+/** A draft that is waiting to sync replaces the server's copy of its event. */
+export function buildManagedRows(localDrafts, events, now) {
   const replacedIds = localDrafts.filter(isAutoSynced).map(draft => draft.id);
-  const rows = [
+  return [
     ...localDrafts.map(buildLocalDraftRow),
     ...events
       .filter(event => !replacedIds.includes(event.id))
       .map(event => buildEventRow(event, now)),
   ];
-  return rows.flatMap((row, index) =>
-    row.group === rows[index - 1]?.group
-      ? [row]
-      : [
-          {id: `before-${row.id}`, sectionTitle: SECTION_TITLES[row.group]},
-          row,
-        ],
-  );
 }

@@ -3,7 +3,7 @@ import {FormRadioGroup} from '../../components/FormRadioGroup';
 import {FormSheet} from '../../components/FormSheet';
 import {Button, FormTextField} from '../../components/ui';
 import {REPORT_REASON_LABELS} from '../../data/reportReasons';
-import {useCreateReport} from '../../hooks/useCommunity';
+import {useCreateReport} from '../../hooks/useCreateReport';
 import {buildTextSchema} from '../../utils/validation';
 
 const MAX_DETAILS_LENGTH = 500;

@@ -1,18 +1,18 @@
 import {StyleSheet} from 'react-native';
-import {Illustration, Text, Touchable} from '../../components/ui';
-import {useAuth} from '../../context/AuthContext';
-import {useTheme} from '../../context/ThemeContext';
-import {useCountUp} from '../../hooks/useCountUp';
-import {useOpenRewards} from '../../hooks/useRewards';
-import {radii, sizes, spacing} from '../../theme';
-import {formatCoins} from '../../utils/draws';
-import {formatCount} from '../../utils/format';
+import {useAuth} from '../context/AuthContext';
+import {useTheme} from '../context/ThemeContext';
+import {useCountUp} from '../hooks/useCountUp';
+import {useOpenTab} from '../hooks/useOpenTab';
+import {radii, sizes, spacing} from '../theme';
+import {formatCoins} from '../utils/draws';
+import {formatCount} from '../utils/format';
+import {Illustration, Text, Touchable} from './ui';
 
 /** The balance in a Header, which opens the challenges. Guests see nothing. */
 export function CoinBalanceButton() {
   const {user} = useAuth();
   const {colors} = useTheme();
-  const openRewards = useOpenRewards();
+  const openTab = useOpenTab();
   const displayedBalance = useCountUp(user?.coinBalance ?? 0);
 
   if (!user) {
@@ -21,7 +21,7 @@ export function CoinBalanceButton() {
   return (
     <Touchable
       aria-label={`${formatCoins(user.coinBalance)}, earn more`}
-      onPress={() => openRewards('challenges')}
+      onPress={() => openTab('Rewards', {segment: 'challenges'})}
       style={[styles.button, {backgroundColor: colors.headerControl}]}>
       <Illustration name="coin" size={20} />
       <Text

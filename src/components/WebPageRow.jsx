@@ -1,5 +1,5 @@
-import {Icon, ListRow} from '../../components/ui';
-import {useOpenWebPage} from '../../hooks/useOpenWebPage';
+import {useOpenWebPage} from '../hooks/useOpenWebPage';
+import {Icon, ListRow} from './ui';
 
 /** A ListRow that opens one of the server's public pages in the browser. */
 export function WebPageRow({path, ...rowProps}) {

@@ -1,6 +1,6 @@
 import {Button} from '../../components/ui';
 import {useAuth} from '../../context/AuthContext';
-import {useFollow} from '../../hooks/useCommunity';
+import {useFollow} from '../../hooks/useFollows';
 import {useRequireSignIn} from '../../hooks/useRequireSignIn';
 
 /** `organizer` needs `id`, `displayName` and `isFollowing`. */
