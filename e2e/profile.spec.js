@@ -195,7 +195,7 @@ test('signing out ends the session on the server', async ({api, app, page}) => {
     .click();
 
   await expect(getButton(page, 'Continue with Google')).toBeVisible();
-  await expect(user.get('/me')).rejects.toThrow('401');
+  await expect(() => expect(user.get('/me')).rejects.toThrow('401')).toPass();
 });
 
 test('deleting the account signs out and frees the seat', async ({

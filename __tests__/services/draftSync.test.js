@@ -36,7 +36,7 @@ async function syncDraft(draft, responses) {
   return {server, remainingDrafts: await loadDrafts(USER_ID)};
 }
 
-test('creates a new draft under its own id and then forgets it', async () => {
+test('creates a new draft under its own id and removes the local copy', async () => {
   const {server, remainingDrafts} = await syncDraft(newDraft, {
     createEvent: {...event, title: 'Edited'},
   });
