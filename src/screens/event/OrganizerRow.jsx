@@ -1,6 +1,6 @@
+import {FollowButton} from '../../components/community/FollowButton';
+import {OrganizerLink} from '../../components/community/OrganizerLink';
 import {Row} from '../../components/ui';
-import {FollowButton} from '../community/FollowButton';
-import {OrganizerLink} from '../community/OrganizerLink';
 
 export function OrganizerRow({organizer, isPreview}) {
   // A card's organizer, shown while the detail loads, has no follow state.
