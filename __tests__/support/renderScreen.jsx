@@ -29,7 +29,7 @@ export function renderScreen(name, {params, ...options} = {}) {
 
 /** Returns the focused route as {name, params}. */
 export function getCurrentRoute() {
-  return navigationRef.getCurrentRoute();
+  return navigationRef.current?.getCurrentRoute();
 }
 
 export function waitForRoute(name) {

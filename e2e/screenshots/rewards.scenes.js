@@ -50,6 +50,10 @@ defineScenes('rewards', [
     open: ({app}) => app.openTab('Rewards'),
   },
   {
+    name: 'earn-coins',
+    open: ({app}) => app.navigate('EarnCoins'),
+  },
+  {
     name: 'guest',
     account: null,
     preferences: {isGuest: true},

@@ -4,8 +4,8 @@ import {CATEGORIES} from '../data/categories';
 import {spacing} from '../theme';
 import {Card, Icon, Text} from './ui';
 
-/** Tiles of all categories. `role` is 'checkbox', or 'radio' for one choice. */
-export function CategoryGrid({selectedIds, onPress, role = 'checkbox'}) {
+/** Tiles of all categories. `role` is 'checkbox', 'radio' or 'button'. */
+export function CategoryGrid({selectedIds = [], onPress, role = 'checkbox'}) {
   const {colors} = useTheme();
   return (
     <View style={styles.grid}>
@@ -16,7 +16,7 @@ export function CategoryGrid({selectedIds, onPress, role = 'checkbox'}) {
             key={id}
             role={role}
             aria-label={name}
-            aria-checked={isSelected}
+            aria-checked={role === 'button' ? undefined : isSelected}
             onPress={() => onPress(id)}
             style={[
               styles.tile,

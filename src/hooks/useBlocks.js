@@ -38,6 +38,6 @@ export function useUnblockUser() {
   return useApiMutation({
     mutationFn: unblockUser,
     invalidates: BLOCK_KEYS,
-    successMessage: 'Unblocked',
+    successMessage: 'Unblocked.',
   });
 }

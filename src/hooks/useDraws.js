@@ -88,7 +88,7 @@ export function useSaveDraw(eventId) {
   return useApiMutation({
     mutationFn: terms => saveDraw(eventId, terms),
     offlineMessage: 'Connect to save this draw.',
-    successMessage: 'Draw saved',
+    successMessage: 'Draw saved.',
     invalidates: EVENT_KEYS,
     onSuccess: useCacheDraw(),
   });
@@ -98,7 +98,7 @@ export function useDeleteDraw(eventId) {
   return useApiMutation({
     mutationFn: () => deleteDraw(eventId),
     offlineMessage: 'Connect to remove this draw.',
-    successMessage: 'Draw removed',
+    successMessage: 'Draw removed.',
     invalidates: EVENT_KEYS,
   });
 }

@@ -46,7 +46,7 @@ function useDecision(mutationFn, successMessage) {
 }
 
 export function useApproveEvent() {
-  return useDecision(approveEvent, 'Approved and published');
+  return useDecision(approveEvent, 'Approved and published.');
 }
 
 export function useRejectEvent(event) {
@@ -59,13 +59,13 @@ export function useRejectEvent(event) {
 export function useDecideReport(reportId) {
   return useDecision(
     decision => decideReport(reportId, decision),
-    'Decision recorded',
+    'Decision recorded.',
   );
 }
 
 export function useReverseDecision(decisionId) {
   return useDecision(
     ({reason}) => reverseDecision(decisionId, reason),
-    'Decision reversed',
+    'Decision reversed.',
   );
 }

@@ -23,7 +23,7 @@ export function useJoinedEvents() {
 
 function describeParticipation({isJoined, waitlistPosition}) {
   if (isJoined) {
-    return 'You’re going. Find it under Favorites.';
+    return 'Added to Going, in Favorites.';
   }
   return waitlistPosition
     ? `You’re ${formatOrdinal(waitlistPosition)} in line. We’ll tell you if a spot opens.`

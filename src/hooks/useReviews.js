@@ -52,7 +52,7 @@ export function useSaveReview(reviewId) {
     mutationFn: values =>
       reviewId ? updateReview(reviewId, values) : createReview(values),
     invalidates: REVIEW_KEYS,
-    successMessage: reviewId ? 'Review updated' : 'Thanks for your review',
+    successMessage: reviewId ? 'Review updated.' : 'Thanks for your review.',
   });
 }
 
@@ -60,7 +60,7 @@ export function useDeleteReview({onSuccess}) {
   return useApiMutation({
     mutationFn: deleteReview,
     invalidates: REVIEW_KEYS,
-    successMessage: 'Review deleted',
+    successMessage: 'Review deleted.',
     onSuccess,
   });
 }

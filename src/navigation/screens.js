@@ -23,11 +23,12 @@ import {DeleteAccountScreen} from '../screens/profile/DeleteAccountScreen';
 import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
 import {HelpScreen} from '../screens/profile/HelpScreen';
 import {NotificationSettingsScreen} from '../screens/profile/NotificationSettingsScreen';
+import {PhotoEditorScreen} from '../screens/profile/photoEditor/PhotoEditorScreen';
 import {PrivacyScreen} from '../screens/profile/PrivacyScreen';
 import {ProfileCityScreen} from '../screens/profile/ProfileCityScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
-import {PhotoEditorScreen} from '../screens/profile/photoEditor/PhotoEditorScreen';
 import {CoinHistoryScreen} from '../screens/rewards/CoinHistoryScreen';
+import {EarnCoinsScreen} from '../screens/rewards/EarnCoinsScreen';
 import {RewardsScreen} from '../screens/rewards/RewardsScreen';
 import {SearchScreen} from '../screens/search/SearchScreen';
 
@@ -59,6 +60,7 @@ export const memberScreens = {
   DeleteAccount: DeleteAccountScreen,
   DrawManage: DrawManageScreen,
   DrawSetup: DrawSetupScreen,
+  EarnCoins: EarnCoinsScreen,
   EditProfile: EditProfileScreen,
   EnterDraw: EnterDrawScreen,
   EventEditor: EventEditorScreen,

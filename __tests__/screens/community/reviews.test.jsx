@@ -131,7 +131,7 @@ test('edits the user’s own review', async () => {
 
   await pressControl('Save changes');
 
-  await screen.findByText('Review updated');
+  await screen.findByText('Review updated.');
   expect(server.getRequests('updateReview')).toMatchObject([
     {params: {id: OWN_REVIEW.id}, body: {rating: 5, text: 'A bit loud.'}},
   ]);

@@ -97,3 +97,14 @@ test('asks for a location when there is no position', async () => {
 
   expect(await screen.findByText('Where should we look?')).toBeVisible();
 });
+
+test.each([
+  [['community'], '25 km · Community'],
+  [['food', 'music'], '25 km · 2 categories'],
+])('the first chip shows the filter %p as "%s"', async (categoryIds, label) => {
+  renderScreen('Discover', {
+    preferences: {filters: {...DEFAULT_FILTERS, categoryIds}},
+  });
+
+  expect(await screen.findByText(label)).toBeVisible();
+});

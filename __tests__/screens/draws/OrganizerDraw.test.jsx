@@ -135,7 +135,7 @@ describe('the organizer’s draw view', () => {
     await pressControl('Remove draw');
     await pressControl('Remove');
 
-    expect(await screen.findByText('Draw removed')).toBeOnTheScreen();
+    expect(await screen.findByText('Draw removed.')).toBeOnTheScreen();
     expect(server.getRequests('deleteDraw')).toHaveLength(1);
   });
 

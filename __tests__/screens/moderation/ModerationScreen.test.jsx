@@ -119,7 +119,7 @@ test('hides a reported review with a reason', async () => {
 
   await pressControl('Hide review');
 
-  await screen.findByText('Decision recorded');
+  await screen.findByText('Decision recorded.');
   expect(server.getRequests('decideReport')[0].body).toEqual({
     action: 'hide_review',
     reason: 'An advert.',
@@ -140,7 +140,7 @@ test('lifts a suspension from the history', async () => {
 
   await pressControl('Lift suspension');
 
-  await screen.findByText('Decision reversed');
+  await screen.findByText('Decision reversed.');
   expect(server.getRequests('reverseDecision')).toMatchObject([
     {params: {id: decision.id}, body: {reason: 'A mistake.'}},
   ]);

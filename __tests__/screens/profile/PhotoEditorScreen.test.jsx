@@ -62,7 +62,7 @@ test.each(['uploadMedia', 'updateCurrentUser'])(
     await userEvent.press(retryButton);
 
     await waitUntilClosed();
-    expect(screen.getByText('Photo updated')).toBeOnTheScreen();
+    expect(screen.getByText('Photo updated.')).toBeOnTheScreen();
   },
 );
 

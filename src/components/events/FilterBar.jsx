@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {illustrations} from '../../assets/illustrations';
 import {useAuth} from '../../context/AuthContext';
+import {getCategory} from '../../data/categories';
 import {useFilters} from '../../hooks/useFilters';
 import {spacing} from '../../theme';
 import {
@@ -11,9 +12,17 @@ import {
   hasSameCategories,
   listCategoriesStartingWith,
 } from '../../utils/filters';
+import {joinDetails} from '../../utils/format';
 import {ActionSheet, Chip} from '../ui';
 import {CategoryChip} from './CategoryChip';
 import {FilterSheet} from './FilterSheet';
+
+function describeCategories(categoryIds) {
+  if (categoryIds.length > 1) {
+    return `${categoryIds.length} categories`;
+  }
+  return getCategory(categoryIds[0])?.name;
+}
 
 /** The filter chips of Discover and, without the radius, of Map. */
 export function FilterBar({hasRadius = true}) {
@@ -22,6 +31,7 @@ export function FilterBar({hasRadius = true}) {
   const [openSheet, setOpenSheet] = useState(null);
   const {radiusKm, date, categoryIds} = filters;
   const isForYou = hasSameCategories(categoryIds, favoriteIds);
+  const categoryText = describeCategories(categoryIds);
   const dateLabel = getDateOption(date).label;
 
   function selectCategories(selectedIds) {
@@ -38,8 +48,18 @@ export function FilterBar({hasRadius = true}) {
         <Chip
           isSelected
           icon="options-outline"
-          label={hasRadius ? `${radiusKm} km` : 'Filters'}
-          aria-label={hasRadius ? `Filters, within ${radiusKm} km` : 'Filters'}
+          // The selected category chips can be scrolled out of view.
+          label={joinDetails(
+            hasRadius ? `${radiusKm} km` : 'Filters',
+            categoryText,
+          )}
+          aria-label={[
+            'Filters',
+            hasRadius && `within ${radiusKm} km`,
+            categoryText,
+          ]
+            .filter(Boolean)
+            .join(', ')}
           onPress={() => setOpenSheet('filters')}
         />
         <Chip

@@ -28,18 +28,16 @@ export function DrawBanner({draw, entryCount, action}) {
             {isOpen ? 'Win: ' : 'Prize: '}
             {draw.prize}
           </Text>
-          {isOpen && (
-            <Text variant="caption" color="accentText">
-              {joinDetails(
-                `${formatCoins(draw.entryCost)} each`,
-                entryCount > 0 && `you have ${entryCount}`,
-              )}
-            </Text>
-          )}
           <Text variant="caption" color="accentText" isTabular>
             {joinDetails(
+              isOpen && `${formatCoins(draw.entryCost)} each`,
               formatEntries(totalEntries),
-              formatDrawStatus(draw, now).toLowerCase(),
+            )}
+          </Text>
+          <Text variant="caption" color="accentText">
+            {joinDetails(
+              formatDrawStatus(draw, now),
+              isOpen && entryCount > 0 && `you have ${entryCount}`,
             )}
           </Text>
         </View>

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BottomBar, Button, Notice, QueryScrollView} from '../../components/ui';
@@ -18,6 +19,7 @@ import {PrizeCard} from './PrizeCard';
 
 export function EntryForm({query, entryMutation}) {
   const draw = query.data;
+  const navigation = useNavigation();
   const {user} = useAuth();
   const openTab = useOpenTab();
   const scrollViewRef = useRef(null);
@@ -59,9 +61,9 @@ export function EntryForm({query, entryMutation}) {
           <Button
             label={canEarnCoins ? 'Earn more coins' : 'See my entries'}
             onPress={() =>
-              openTab('Rewards', {
-                segment: canEarnCoins ? 'challenges' : 'entries',
-              })
+              canEarnCoins
+                ? navigation.navigate('EarnCoins')
+                : openTab('Rewards', {segment: 'entries'})
             }
           />
         </>

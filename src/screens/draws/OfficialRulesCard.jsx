@@ -4,6 +4,7 @@ import {WebPageRow} from '../../components/WebPageRow';
 import {useNow} from '../../hooks/useNow';
 import {spacing} from '../../theme';
 import {formatVenueTime} from '../../utils/eventTime';
+import {DetailRow} from './DetailRow';
 
 export function OfficialRulesCard({
   draw,
@@ -20,12 +21,13 @@ export function OfficialRulesCard({
         Official rules
       </Text>
       <Text variant="caption" color="textSecondary" style={styles.summary}>
-        Deadline: {deadline}. One entry wins, picked at random, so your odds
-        depend on the total at closing. No purchase is necessary, and you must
-        be 18 or older. The operator of Hereabouts is the sponsor. Apple and
-        Google are not involved in any way.
+        One entry wins, picked at random, so your odds depend on the total at
+        closing. No purchase is necessary, and you must be 18 or older. The
+        operator of Hereabouts is the sponsor. Apple and Google are not involved
+        in any way.
       </Text>
-      <Divider />
+      <DetailRow label="Entries close" value={deadline} />
+      <Divider style={styles.divider} />
       <WebPageRow
         title="Read the full rules"
         icon="document-text-outline"
@@ -61,5 +63,6 @@ export function OfficialRulesCard({
 const styles = StyleSheet.create({
   card: {paddingBottom: spacing.xs},
   summary: {marginTop: spacing.xs, marginBottom: spacing.md},
+  divider: {marginTop: spacing.md},
   error: {paddingBottom: spacing.sm},
 });

@@ -22,7 +22,7 @@ export function EditProfileScreen({navigation}) {
   const [initialValues] = useState(() => buildFormValues(user));
   const [isChoosingCity, setIsChoosingCity] = useState(false);
   const {mutate, isPending, isSuccess} = useUpdateProfile({
-    successMessage: 'Profile saved',
+    successMessage: 'Profile saved.',
   });
   const form = useFormik({
     initialValues,

@@ -4,7 +4,7 @@ import {HomeCitySearch} from './HomeCitySearch';
 
 export function ProfileCityScreen({navigation}) {
   const {user} = useAuth();
-  const updateProfile = useUpdateProfile({successMessage: 'City saved'});
+  const updateProfile = useUpdateProfile({successMessage: 'City saved.'});
 
   function handleChange(city) {
     updateProfile.mutate({city});

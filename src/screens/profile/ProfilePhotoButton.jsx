@@ -20,7 +20,7 @@ export function ProfilePhotoButton({user, size}) {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const removePhoto = useUpdateProfile({
-    successMessage: 'Photo removed',
+    successMessage: 'Photo removed.',
     onSuccess: () => setIsConfirmingRemoval(false),
   });
 

@@ -1,6 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {Button, ProgressBar, Row, Text, Touchable} from '../../components/ui';
+import {useOpenTab} from '../../hooks/useOpenTab';
 import {useClaimChallenge} from '../../hooks/useRewards';
 import {spacing} from '../../theme';
 import {formatCoins} from '../../utils/draws';
@@ -17,7 +17,7 @@ const ILLUSTRATIONS_BY_ACTION = {
 };
 
 export function ChallengeRow({challenge}) {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const claim = useClaimChallenge(challenge.id);
   const {title, count, target, reward} = challenge;
   const isComplete = count >= target;
@@ -41,19 +41,20 @@ export function ChallengeRow({challenge}) {
           color={isClaimed ? 'successText' : 'accent'}
         />
       </View>
-      {isComplete && !isClaimed ? (
-        <Button
-          label={`Claim ${reward}`}
-          aria-label={`Claim ${formatCoins(reward)} for ${title}`}
-          variant="accent"
-          isSmall
-          isPending={claim.isPending}
-          onPress={() => claim.mutate()}
-          style={styles.claim}
-        />
-      ) : (
-        <RewardBadge reward={reward} isDone={isClaimed} />
-      )}
+      <View style={styles.trailing}>
+        {isComplete && !isClaimed ? (
+          <Button
+            label={`Claim ${reward}`}
+            aria-label={`Claim ${formatCoins(reward)} for ${title}`}
+            variant="accent"
+            isSmall
+            isPending={claim.isPending}
+            onPress={() => claim.mutate()}
+          />
+        ) : (
+          <RewardBadge reward={reward} isDone={isClaimed} />
+        )}
+      </View>
       {claim.isSuccess && <ClaimAnimation reward={reward} />}
     </Row>
   );
@@ -65,7 +66,7 @@ export function ChallengeRow({challenge}) {
     <Touchable
       aria-label={`${title}, ${count} of ${target}, pays ${formatCoins(reward)}`}
       accessibilityHint="Opens Discover"
-      onPress={() => navigation.navigate('Discover')}>
+      onPress={() => openTab('Discover')}>
       {content}
     </Touchable>
   );
@@ -76,5 +77,6 @@ const styles = StyleSheet.create({
   progress: {flex: 1, gap: spacing.sm},
   labels: {justifyContent: 'space-between'},
   title: {flexShrink: 1},
-  claim: {maxWidth: '40%'},
+  // As wide as the Claim button, so that all progress bars have one length.
+  trailing: {minWidth: 92, maxWidth: '40%', alignItems: 'flex-end'},
 });

@@ -14,7 +14,7 @@ function describeMissingParts({photoUrl, bio, categories}) {
     categories.length === 0 && 'a category',
   ].filter(Boolean);
   const list = [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean);
-  return parts.length > 0 ? `Add ${list.join(' and ')}` : 'Paid once';
+  return parts.length > 0 ? `Add ${list.join(' and ')}` : 'Earned';
 }
 
 export function RewardTasksCard({profileTask, shareAppTask}) {
@@ -26,7 +26,7 @@ export function RewardTasksCard({profileTask, shareAppTask}) {
     <Card style={styles.card}>
       <ListRow
         title="Complete your profile"
-        subtitle={profileTask.isDone ? 'Paid once' : describeMissingParts(user)}
+        subtitle={profileTask.isDone ? 'Earned' : describeMissingParts(user)}
         leading={<RewardTile illustration="sparkles" />}
         trailing={<RewardBadge {...profileTask} />}
         onPress={

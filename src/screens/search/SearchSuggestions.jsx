@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
-import {ChipGroup} from '../../components/events/ChipGroup';
+import {CategoryGrid} from '../../components/CategoryGrid';
 import {
   Button,
-  Chip,
   IconButton,
   ListCard,
   ListRow,
@@ -12,7 +11,6 @@ import {
   ScreenScrollView,
   SectionTitle,
 } from '../../components/ui';
-import {CATEGORIES} from '../../data/categories';
 import {useFilters} from '../../hooks/useFilters';
 import {useRecentSearches} from '../../hooks/useRecentSearches';
 import {spacing} from '../../theme';
@@ -64,16 +62,7 @@ export function SearchSuggestions({onSearch}) {
         </>
       )}
       <SectionTitle title="Browse by category" />
-      <ChipGroup>
-        {CATEGORIES.map(({id, name, image}) => (
-          <Chip
-            key={id}
-            label={name}
-            image={image}
-            onPress={() => browseCategory(id)}
-          />
-        ))}
-      </ChipGroup>
+      <CategoryGrid role="button" onPress={browseCategory} />
     </ScreenScrollView>
   );
 }

@@ -5,7 +5,7 @@ import {getErrorMessage} from '../../../services/ApiError';
 /** Upload an image and then make it the profile photo, so a failure keeps the old one. */
 export function useSavePhoto() {
   const update = useUpdateProfile({
-    successMessage: 'Photo updated',
+    successMessage: 'Photo updated.',
     isErrorInline: true,
   });
   const upload = useImageUpload({
