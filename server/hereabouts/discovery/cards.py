@@ -146,5 +146,7 @@ def build_card_page(
 ) -> Page[CardT]:
     items = [build_card_fields(row) for row in rows[:limit]]
     return page_class.model_validate(
-        {"items": items, "next_cursor": build_next_cursor(rows, limit)}
+        {"items": items, "next_cursor": build_next_cursor(rows, limit)},
+        by_alias=False,
+        by_name=True,
     )

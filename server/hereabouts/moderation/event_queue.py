@@ -1,9 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import load_only
 
 from hereabouts.core.pagination import Page, PagedQuery, PageRequest
 from hereabouts.core.time import convert_to_zone
@@ -19,7 +18,7 @@ from hereabouts.events.service import lock_event
 from hereabouts.media.posters import get_cover_key
 from hereabouts.media.sizes import MediaSize
 from hereabouts.media.urls import build_media_url
-from hereabouts.media.user_summary import build_user_summary
+from hereabouts.media.user_summary import build_user_summary, bundle_summary_columns
 from hereabouts.moderation.models import ModerationAction, ModerationDecision, TargetType
 from hereabouts.moderation.schemas import QueuedEvent, QueuedEventOrganizer
 from hereabouts.publishing import decisions
@@ -27,25 +26,17 @@ from hereabouts.publishing.errors import VersionConflictError
 from hereabouts.users.models import IS_ACTIVE_USER, User
 
 # A generic plan uses the partial index only when the status is a literal in the SQL.
-IS_QUEUED = (
-    Event.status == literal(EventStatus.SUBMITTED.value, literal_execute=True)
-) & IS_ACTIVE_USER
-SELECT_ORGANIZER_HISTORY = (
-    select(
-        User,
-        select(func.count(Event.published_at))
-        .where(Event.organizer_id == User.id)
-        .scalar_subquery(),
-        select(func.count())
-        .where(
-            ModerationDecision.target_user_id == User.id,
-            ModerationDecision.action == ModerationAction.REJECT_EVENT,
-        )
-        .scalar_subquery(),
+IS_QUEUED = (Event.status == literal_column(f"'{EventStatus.SUBMITTED}'")) & IS_ACTIVE_USER
+SELECT_ORGANIZER_HISTORY = select(
+    bundle_summary_columns("organizer", User),
+    select(func.count(Event.published_at)).where(Event.organizer_id == User.id).scalar_subquery(),
+    select(func.count())
+    .where(
+        ModerationDecision.target_user_id == User.id,
+        ModerationDecision.action == ModerationAction.REJECT_EVENT,
     )
-    .options(load_only(User.display_name, User.photo_key, User.deletion_requested_at))
-    .where(User.id == any_(bindparam("organizer_ids", type_=ARRAY(Uuid))))
-)
+    .scalar_subquery(),
+).where(User.id == any_(bindparam("organizer_ids", type_=ARRAY(Uuid))))
 QUEUE_QUERY = PagedQuery(select(Event).join(User).where(IS_QUEUED), (Event.start_at, Event.id))
 
 

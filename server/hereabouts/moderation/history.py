@@ -1,9 +1,9 @@
-from sqlalchemy import and_, exists, select
+from sqlalchemy import and_, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from hereabouts.core.pagination import Page, PagedQuery, PageRequest
-from hereabouts.media.user_summary import build_user_summary
+from hereabouts.media.user_summary import build_user_summary, bundle_summary_columns
 from hereabouts.moderation.models import ModerationAction, ModerationDecision
 from hereabouts.moderation.schemas import DecisionResponse
 from hereabouts.moderation.targets import get_target_key, load_targets
@@ -30,12 +30,17 @@ IS_SUPERSEDED = exists().where(
     LaterDecision.created_at > ModerationDecision.created_at,
 )
 IS_REVERSIBLE = and_(
-    ModerationDecision.action.in_(REVERSING_ACTIONS),
+    or_(*(ModerationDecision.action == action for action in REVERSING_ACTIONS)),
     IS_TARGET_HIDDEN | IS_TARGET_SUSPENDED,
     ~IS_SUPERSEDED,
 )
 SELECT_DECISIONS = (
-    select(ModerationDecision, Author, Moderator, IS_REVERSIBLE.label("is_reversible"))
+    select(
+        ModerationDecision,
+        bundle_summary_columns("author", Author),
+        bundle_summary_columns("moderator", Moderator),
+        IS_REVERSIBLE.label("is_reversible"),
+    )
     .join(Author, Author.id == ModerationDecision.target_user_id)
     .join(Moderator, Moderator.id == ModerationDecision.moderator_id)
 )

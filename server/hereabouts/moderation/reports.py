@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from hereabouts.core.pagination import Page, PagedQuery, PageRequest
-from hereabouts.media.user_summary import build_user_summary
+from hereabouts.media.user_summary import UserRow, build_user_summary, bundle_summary_columns
 from hereabouts.moderation.errors import AlreadyReportedError, OwnContentError, TargetNotFoundError
 from hereabouts.moderation.models import ModerationAction, Report
 from hereabouts.moderation.schemas import QueuedReport, ReportInput
@@ -39,7 +39,7 @@ OLDEST_COMPLAINTS = (
 QUEUE_QUERY = PagedQuery(
     select(
         Report,
-        User,
+        bundle_summary_columns("author", User, User.role, User.suspended_at),
         select(func.count(OtherReport.id)).where(IS_OPEN_ON_SAME_TARGET).label("report_count"),
         func.array(OLDEST_COMPLAINTS.scalar_subquery(), type_=ARRAY(JSONB)).label("complaints"),
     )
@@ -66,11 +66,12 @@ async def create_report(session: AsyncSession, reporter: User, values: ReportInp
         raise AlreadyReportedError
 
 
-def list_available_actions(target: Target | None, author: User) -> list[ModerationAction]:
+def list_available_actions(target: Target | None, author: UserRow) -> list[ModerationAction]:
     actions = [ModerationAction.DISMISS_REPORT]
     if target and target.removal_action:
         actions.append(target.removal_action)
-    if author.is_active and author.role != UserRole.MODERATOR:
+    is_active = author.suspended_at is None and author.deletion_requested_at is None
+    if is_active and author.role != UserRole.MODERATOR:
         actions.append(ModerationAction.SUSPEND_USER)
     return actions
 

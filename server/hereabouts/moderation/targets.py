@@ -22,7 +22,19 @@ from hereabouts.users.models import User
 TargetKey = tuple[TargetType, UUID]
 
 ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
-SELECT_REVIEWS = select(Review, PUBLIC_TITLE).join(Event).where(Review.id == ANY_ID)
+SELECT_REVIEWS = (
+    select(
+        Review.id,
+        Review.author_id,
+        Review.event_id,
+        Review.text,
+        Review.rating,
+        Review.hidden,
+        PUBLIC_TITLE.label("title"),
+    )
+    .join(Event)
+    .where(Review.id == ANY_ID)
+)
 SELECT_EVENTS = select(Event, PUBLIC_TITLE).where(Event.id == ANY_ID)
 SELECT_DRAWS = (
     select(Draw, Event.organizer_id, Event.published_at).join(Event).where(Draw.id == ANY_ID)
@@ -49,12 +61,12 @@ async def load_review_targets(session: AsyncSession, ids: list[UUID]) -> dict[UU
         review.id: Target(
             author_id=review.author_id,
             content=TargetContent(
-                title=title, text=review.text, rating=review.rating, event_id=review.event_id
+                title=review.title, text=review.text, rating=review.rating, event_id=review.event_id
             ),
             is_public=not review.hidden,
             removal_action=None if review.hidden else ModerationAction.HIDE_REVIEW,
         )
-        for review, title in rows
+        for review in rows
     }
 
 
