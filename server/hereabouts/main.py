@@ -1,5 +1,6 @@
 """The API. Run it with `uvicorn --factory hereabouts.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -74,7 +75,9 @@ COMMON_ERRORS = errors.declare_errors(
 
 
 @asynccontextmanager
-async def dispose_engine_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # A full collection would otherwise scan every imported object while requests wait.
+    gc.freeze()
     yield
     await app.state.engine.dispose()
 
@@ -109,7 +112,7 @@ def create_app(
         responses=COMMON_ERRORS,
         dependencies=[Depends(limit_address_writes)],
         middleware=build_middleware(settings),
-        lifespan=dispose_engine_on_shutdown,
+        lifespan=manage_lifespan,
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
     app.state.settings = settings
