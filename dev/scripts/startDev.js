@@ -61,7 +61,7 @@ function startServices({metroPort}) {
       },
       {
         name: 'metro',
-        command: `react-native start --config dev/metro.config.js --port ${metroPort} --no-interactive`,
+        command: `npx --no -- react-native start --config dev/metro.config.js --port ${metroPort} --no-interactive`,
       },
     ],
     {killOthersOn: ['failure', 'success'], prefixColors: ['cyan', 'magenta']},
