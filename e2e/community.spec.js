@@ -1,4 +1,5 @@
 const {test, expect} = require('./support/fixtures');
+const {getButton} = require('./support/locators');
 
 const ORGANIZER_NAME = 'Riverside Collective';
 const HOURS_UNTIL_ENDED = 30;
@@ -9,10 +10,6 @@ async function createEndedEvent(api, participant) {
   await participant.post(`/events/${event.id}/join`);
   await api.advanceEvent(event, HOURS_UNTIL_ENDED);
   return {organizer, event};
-}
-
-function getButton(page, name) {
-  return page.getByRole('button', {name, exact: true});
 }
 
 test('Write review is unavailable to someone who joined none of the organizer’s events', async ({

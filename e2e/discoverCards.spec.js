@@ -1,8 +1,4 @@
-const {
-  getButton,
-  getTopCard,
-  openFavorites,
-} = require('./support/discoverLocators');
+const {getButton, getTopCard, openFavorites} = require('./support/locators');
 const {expect, getTimeFromNow, test} = require('./support/fixtures');
 
 const SWIPE_RIGHT = {x: 180};

@@ -1,10 +1,6 @@
 const ICAL = require('ical.js');
 
-const {
-  getButton,
-  getTopCard,
-  openFavorites,
-} = require('./support/discoverLocators');
+const {getButton, getTopCard, openFavorites} = require('./support/locators');
 const {expect, test} = require('./support/fixtures');
 
 async function publishFullEvent(api, capacity) {

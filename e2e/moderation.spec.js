@@ -1,6 +1,7 @@
 const {randomUUID} = require('node:crypto');
 
 const {test, expect, getTimeFromNow} = require('./support/fixtures');
+const {getButton} = require('./support/locators');
 
 // The queue is shared by all tests and sorted by start, so this comes first.
 function getImminentStart() {
@@ -9,10 +10,6 @@ function getImminentStart() {
 
 function createUniqueText(prefix) {
   return `${prefix} ${randomUUID().slice(0, 4)}`;
-}
-
-function getButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true});
 }
 
 async function openModeration(api, app) {

@@ -1,33 +1,28 @@
 const {test, expect, getTimeFromNow} = require('./support/fixtures');
+const {getButton} = require('./support/locators');
 
 const PHOTO_PATH = 'server/hereabouts/media/poster_images/food-1.jpg';
 const ORGANIZER_MODE = {isOrganizerMode: true};
 
-function pressButton(page, name) {
-  return page
-    .getByRole('button', {name, exact: typeof name === 'string'})
-    .click();
-}
-
 async function fillEvent(page, {title, startInHours}) {
   await page.getByRole('textbox', {name: 'Title'}).fill(title);
-  await pressButton(page, /^Category/);
+  await getButton(page, /^Category/).click();
   await page.getByRole('radio', {name: 'Stage'}).click();
-  await pressButton(page, /^Starts/);
+  await getButton(page, /^Starts/).click();
   await page
     .getByLabel('Date and time')
     .fill(`${getTimeFromNow(startInHours).slice(0, 10)}T12:00`);
-  await pressButton(page, 'Done');
+  await getButton(page, 'Done').click();
   await page.getByRole('textbox', {name: 'Venue'}).fill('The Blue Room');
-  await pressButton(page, 'Drop a pin on the map');
+  await getButton(page, 'Drop a pin on the map').click();
   await page.getByTestId('map').click({position: {x: 120, y: 200}});
-  await pressButton(page, 'Use this spot');
+  await getButton(page, 'Use this spot').click();
 }
 
 async function openNewEvent({api, app}) {
   const organizer = await api.createOrganizer();
   await app.open({user: organizer, preferences: ORGANIZER_MODE});
-  await pressButton(app.page, 'Create an event');
+  await getButton(app.page, 'Create an event').click();
   return organizer;
 }
 
@@ -44,7 +39,7 @@ test('a saved draft is listed for its organizer and hidden from others', async (
   const organizer = await openNewEvent({api, app});
 
   await fillEvent(page, {title: 'Open mic Tuesday', startInHours: 72});
-  await pressButton(page, 'Save draft');
+  await getButton(page, 'Save draft').click();
   await page.getByRole('tab', {name: 'Events'}).click();
 
   await expect(page.getByRole('heading', {name: 'Drafts'})).toBeVisible();
@@ -66,7 +61,7 @@ test('a start in the past blocks submission with a message', async ({
   const organizer = await openNewEvent({api, app});
 
   await fillEvent(page, {title: 'Open mic Tuesday', startInHours: -72});
-  await pressButton(page, 'Submit');
+  await getButton(page, 'Submit').click();
 
   await expect(page.getByText('The start is in the past.')).toBeInViewport();
   expect(await listOwnEvents(organizer)).toMatchObject([{status: 'draft'}]);
@@ -79,19 +74,19 @@ test('an event with a photo and a poster is submitted and published', async ({
 }) => {
   const organizer = await openNewEvent({api, app});
 
-  await pressButton(page, 'Add a photo');
+  await getButton(page, 'Add a photo').click();
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from library');
+  await getButton(page, 'Choose from library').click();
   await (await fileChooser).setFiles(PHOTO_PATH);
   await expect(
     page.getByRole('button', {name: 'Image 1, cover'}),
   ).toBeVisible();
-  await pressButton(page, 'Add a poster');
-  await pressButton(page, 'Music poster 2');
-  await pressButton(page, 'Image 2');
-  await pressButton(page, 'Make it the cover');
+  await getButton(page, 'Add a poster').click();
+  await getButton(page, 'Music poster 2').click();
+  await getButton(page, 'Image 2').click();
+  await getButton(page, 'Make it the cover').click();
   await fillEvent(page, {title: 'Open mic Tuesday', startInHours: 72});
-  await pressButton(page, 'Submit');
+  await getButton(page, 'Submit').click();
   await expect(page.getByLabel('Status: In review')).toBeVisible();
   const [event] = await listOwnEvents(organizer);
   await api.approveEvent(event);
@@ -136,10 +131,10 @@ test('an edit on another device asks which version to keep', async ({
 
   await page.getByRole('textbox', {name: 'Title'}).fill('From this phone');
   await organizer.patch(`/events/${id}`, {version, title: 'From the tablet'});
-  await pressButton(page, 'Save draft');
+  await getButton(page, 'Save draft').click();
   await expect(page.getByText('From the tablet')).toBeVisible();
-  await pressButton(page, 'Keep this phone’s');
-  await pressButton(page, 'Save draft');
+  await getButton(page, 'Keep this phone’s').click();
+  await getButton(page, 'Save draft').click();
 
   await expect(page.getByText('Draft saved.')).toBeVisible();
   expect(await listOwnEvents(organizer)).toMatchObject([
@@ -156,11 +151,11 @@ test('renaming a published event warns and returns it to review', async ({
   const event = await api.publishEvent(organizer);
   await app.open({user: organizer, preferences: ORGANIZER_MODE});
 
-  await pressButton(page, /^Rooftop Jazz Night/);
-  await pressButton(page, 'Edit');
+  await getButton(page, /^Rooftop Jazz Night/).click();
+  await getButton(page, 'Edit').click();
   await page.getByRole('textbox', {name: 'Title'}).fill('Cellar Jazz Night');
-  await pressButton(page, 'Save changes');
-  await pressButton(page, 'Save and submit');
+  await getButton(page, 'Save changes').click();
+  await getButton(page, 'Save and submit').click();
 
   await expect(page.getByText('Changes in review')).toBeVisible();
   expect((await api.guest.get(`/events/${event.id}`)).title).toBe(event.title);

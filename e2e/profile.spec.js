@@ -1,9 +1,6 @@
 const {choosePhoto} = require('./support/choosePhoto');
 const {expect, test} = require('./support/fixtures');
-
-function getButton(page, name) {
-  return page.getByRole('button', {name, exact: true});
-}
+const {getButton} = require('./support/locators');
 
 async function openProfile(app, user) {
   await app.open({user});

@@ -1,4 +1,4 @@
-const {getTopCard} = require('../support/discoverLocators');
+const {getTopCard} = require('../support/locators');
 const {defineScenes} = require('./harness/defineScenes');
 
 const FEED_PATH = /^\/events$/;

@@ -3,9 +3,9 @@ function getTopCard(page) {
   return page.getByTestId('swipe-card').last();
 }
 
-/** A string `name` must match exactly. */
-function getButton(page, name) {
-  return page.getByRole('button', {name, exact: true});
+/** `scope` is a page or a locator. A string `name` must match exactly. */
+function getButton(scope, name) {
+  return scope.getByRole('button', {name, exact: true});
 }
 
 async function openFavorites(page, segmentName = 'Saved') {
