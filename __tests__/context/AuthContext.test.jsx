@@ -142,3 +142,19 @@ test('a forced sign-out keeps the drafts for the next sign-in', async () => {
 
   expect(await loadDrafts(organizer.id)).toMatchObject([draft]);
 });
+
+test('a guest who signs up to join is asked to allow notifications', async () => {
+  const event = buildEvent();
+  const {platform} = renderScreen('EventDetail', {
+    user: null,
+    params: {eventId: event.id},
+    events: [event],
+    responses: {signIn: {isNewUser: true}, joinEvent: {isJoined: true}},
+  });
+  const requestPermission = jest.spyOn(platform.push, 'requestPermission');
+
+  await pressControl('Join');
+  await pressControl('Continue with Google');
+
+  await waitFor(() => expect(requestPermission).toHaveBeenCalledTimes(1));
+});

@@ -24,3 +24,8 @@ jest.mock('@tanstack/query-async-storage-persister', () => {
       library.createAsyncStoragePersister({...options, throttleTime: 0}),
   };
 });
+
+// The test renderer has no native views, and so no handle for a sheet's list.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));

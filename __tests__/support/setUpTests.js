@@ -1,6 +1,7 @@
 import {clearAllMockStorages} from '@react-native-async-storage/async-storage/jest';
 import {notifyManager} from '@tanstack/react-query';
 import {act, configure} from '@testing-library/react-native';
+import {NativeModules} from 'react-native';
 import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
@@ -13,6 +14,9 @@ notifyManager.setNotifyFunction(notify => act(notify));
 
 // The bottom sheet library causes a warning on every render.
 configureReanimatedLogger({level: ReanimatedLogLevel.error});
+
+// The end of a tab transition would set state from a timer, outside any act().
+NativeModules.NativeAnimatedModule.startAnimatingNode = () => {};
 
 beforeEach(() => {
   clearAllMockStorages();

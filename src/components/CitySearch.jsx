@@ -36,7 +36,7 @@ export function CitySearch({title, onSelect, onClose, children}) {
         {!isSearching && (
           <>
             {children}
-            <SectionTitle title="Big cities" />
+            <SectionTitle title="Suggested cities" />
           </>
         )}
         {cities.length > 0 ? (

@@ -39,6 +39,8 @@ const DEPENDENT_KEYS = [
   EVENTS_KEY,
   ORGANIZERS_KEY,
 ];
+// Event manage stays open at the door while people join and leave.
+export const ATTENDANCE_POLL_INTERVAL_MS = 15000;
 const OFFLINE_MESSAGE = 'Connect to change this event.';
 
 function mergeDashboardPages({pages}) {
@@ -61,12 +63,12 @@ export function useManagedEvents() {
   return usePagedQuery({queryKey: LIST_KEY, fetchPage: fetchOwnEvents});
 }
 
-export function useManagedEvent(eventId, {enabled = true} = {}) {
+export function useManagedEvent(eventId, options) {
   return useQuery({
     queryKey: getManagedEventKey(eventId),
     queryFn: ({signal}) => fetchOwnEvent(eventId, {signal}),
     staleTime: 0,
-    enabled,
+    ...options,
   });
 }
 
@@ -136,7 +138,11 @@ export function useDeleteEvent(eventId) {
 export function useCreateAnnouncement(eventId) {
   return useApiMutation({
     mutationFn: text => createAnnouncement(eventId, text),
-    invalidates: [getEventKey(eventId)],
+    invalidates: [
+      getEventKey(eventId),
+      getManagedEventKey(eventId),
+      PARTICIPANTS_KEY,
+    ],
     offlineMessage: 'Connect to send an announcement.',
     isErrorInline: true,
     onSuccess: ({recipientCount}) =>

@@ -9,6 +9,7 @@ import {
 import {getManagedEventKey, PARTICIPANTS_KEY} from '../services/queryKeys';
 import {normalizeSearchText} from '../utils/text';
 import {useApiMutation} from './useApiMutation';
+import {ATTENDANCE_POLL_INTERVAL_MS} from './useManagedEvents';
 import {usePagedQuery} from './usePagedQuery';
 
 function getParticipantsKey(eventId) {
@@ -23,6 +24,7 @@ export function useParticipants(eventId, query) {
       fetchParticipants(user.id, eventId, {query, ...options}),
     placeholderData: keepPreviousData,
     staleTime: 0,
+    refetchInterval: ATTENDANCE_POLL_INTERVAL_MS,
     meta: {persist: false},
   });
 }

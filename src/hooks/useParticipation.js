@@ -1,5 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
+import {AccessibilityInfo} from 'react-native';
 import {usePlatform} from '../context/PlatformContext';
+import {usePreference} from '../context/PreferencesContext';
 import {updateCachedEvent} from '../services/eventCache';
 import {
   fetchJoinedEvents,
@@ -21,24 +23,33 @@ export function useJoinedEvents() {
   });
 }
 
-function describeParticipation({isJoined, waitlistPosition}) {
+function announceParticipation({isJoined, waitlistPosition}) {
   if (isJoined) {
-    return 'Added to Going, in Favorites.';
+    // The action bar shows this, so a toast would only cover the page.
+    AccessibilityInfo.announceForAccessibility('You’re going.');
+    return;
   }
-  return waitlistPosition
+  const message = waitlistPosition
     ? `You’re ${formatOrdinal(waitlistPosition)} in line. We’ll tell you if a spot opens.`
     : 'You’re off the list.';
+  showToast(message, {type: 'success'});
 }
 
 function useParticipationMutation(eventId, mutationFn) {
   const queryClient = useQueryClient();
-  const {haptics} = usePlatform();
+  const {haptics, push} = usePlatform();
+  const [needsOnboarding] = usePreference('needsOnboarding', false);
   return useApiMutation({
     mutationFn,
-    onSuccess: participation => {
+    onSuccess: async participation => {
       updateCachedEvent(queryClient, eventId, participation);
       haptics.trigger(participation.isJoined ? 'success' : 'selection');
-      showToast(describeParticipation(participation), {type: 'success'});
+      announceParticipation(participation);
+      // Someone who signed up in order to join has not been asked yet, and
+      // would miss this event's reminders.
+      if (needsOnboarding) {
+        await Promise.allSettled([push.requestPermission()]);
+      }
     },
     invalidates: [EVENTS_KEY],
     offlineMessage: 'Connect to join or leave events.',

@@ -16,7 +16,7 @@ export function TabBar({state, descriptors, navigation}) {
       target: route.key,
       canPreventDefault: true,
     });
-    navigation.navigate(route.name);
+    navigation.navigate(route.name, route.params);
   }
 
   return (

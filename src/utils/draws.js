@@ -85,7 +85,8 @@ export function getEntryRestriction(draw, user, now) {
     return {title: 'This draw has closed', message};
   }
   if (!draw.isEventPublished) {
-    const message = 'It reopens when the event’s changes are approved.';
+    const message =
+      'It takes entries again once its event is back on Discover.';
     return {title: 'This draw is paused', message};
   }
   if (user.id === draw.organizerId || user.role === 'moderator') {

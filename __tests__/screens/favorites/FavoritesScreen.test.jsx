@@ -80,3 +80,18 @@ test('a guest is offered sign-in, and no list is requested', async () => {
   expect(await findButton('Sign in')).toBeVisible();
   expect(server.getRequests('listFavorites')).toEqual([]);
 });
+
+test('keeps its segment while another tab is open', async () => {
+  renderScreen('Favorites', {params: {segment: 'going'}});
+
+  await pressControl('Profile', 'tab');
+  await pressControl('Favorites', 'tab');
+
+  expect(await screen.findByRole('tab', {name: 'Going'})).toBeSelected();
+});
+
+test('marks a saved event in its row', async () => {
+  renderSaved([buildEvent({title: 'Jazz', isFavorite: true})]);
+
+  expect(await findButton(/^Jazz,.*Saved$/)).toBeVisible();
+});

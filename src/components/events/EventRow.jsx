@@ -1,15 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../context/ThemeContext';
 import {useDistanceText} from '../../hooks/useDistanceText';
 import {useNow} from '../../hooks/useNow';
-import {spacing} from '../../theme';
+import {radii, spacing} from '../../theme';
 import {
   formatJoinCount,
   getAvailabilityBadge,
 } from '../../utils/eventAvailability';
 import {formatEventTime, hasEnded, isLive} from '../../utils/eventTime';
 import {joinDetails} from '../../utils/format';
-import {Badge, Card, Photo, Row, Text, Touchable} from '../ui';
+import {Badge, Card, Icon, Photo, Row, Text, Touchable} from '../ui';
 
 const THUMBNAIL_SIZE = 84;
 
@@ -33,7 +34,15 @@ export function EventRow({event, onOpen, children}) {
   const timeText = formatEventTime(event, now);
   const venueText = joinDetails(event.venueName, !isOver && distanceText);
   const badges = listBadges(event, now);
-  const badgeLabels = badges.map(badge => badge.label);
+  const label = [
+    event.title,
+    timeText,
+    venueText,
+    event.isFavorite && 'Saved',
+    ...badges.map(badge => badge.label),
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   function openEvent() {
     onOpen?.();
@@ -42,17 +51,13 @@ export function EventRow({event, onOpen, children}) {
 
   return (
     <Card style={styles.card}>
-      <Touchable
-        aria-label={[event.title, timeText, venueText, ...badgeLabels].join(
-          ', ',
-        )}
-        onPress={openEvent}
-        style={styles.row}>
+      <Touchable aria-label={label} onPress={openEvent} style={styles.row}>
         <Photo
           uri={event.thumbnailUrl}
           size={THUMBNAIL_SIZE}
-          style={isOver && styles.greyed}
-        />
+          style={isOver && styles.greyed}>
+          {event.isFavorite && <SavedMark />}
+        </Photo>
         <View style={styles.texts}>
           <Text
             variant="captionStrong"
@@ -86,6 +91,15 @@ export function EventRow({event, onOpen, children}) {
   );
 }
 
+function SavedMark() {
+  const {colors} = useTheme();
+  return (
+    <View style={[styles.savedMark, {backgroundColor: colors.white}]}>
+      <Icon name="heart" size={14} color="liveBackground" />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: {padding: 0},
   row: {
@@ -96,6 +110,13 @@ const styles = StyleSheet.create({
   },
   // iOS ignores the filter, which leaves the opacity.
   greyed: {opacity: 0.6, filter: 'grayscale(1)'},
+  savedMark: {
+    position: 'absolute',
+    top: 6,
+    left: 6,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+  },
   texts: {flex: 1},
   badges: {marginTop: spacing.xs},
 });

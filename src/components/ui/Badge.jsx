@@ -14,7 +14,11 @@ export function Badge({label, tone = 'neutral', icon, image, style}) {
       {tone === 'live' && <Icon name="ellipse" size={8} color={content} />}
       {icon && <Icon name={icon} size={14} color={content} />}
       {image && <Image source={image} style={styles.image} />}
-      <Text variant="badge" color={content} style={styles.label}>
+      <Text
+        variant="badge"
+        color={content}
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}>
         {label}
       </Text>
     </View>

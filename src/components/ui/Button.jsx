@@ -55,6 +55,7 @@ export function Button({
         variant={isSmall ? 'bodyStrong' : 'button'}
         color={content}
         isCentered
+        maxFontSizeMultiplier={isSmall ? 1.3 : 2}
         style={[styles.label, isPending && styles.hidden]}>
         {label}
       </Text>

@@ -49,7 +49,11 @@ export function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
+        <Text
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.value}>
           {value}
         </Text>
       ) : null}

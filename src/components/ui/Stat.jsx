@@ -14,7 +14,11 @@ export function Stat({value, label, hasStar = false}) {
         </Text>
         {hasStar && <Icon name="star" size={15} color="star" />}
       </Row>
-      <Text variant="caption" color="textSecondary" isCentered>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </View>

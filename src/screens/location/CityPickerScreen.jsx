@@ -36,7 +36,7 @@ export function CityPickerScreen({navigation}) {
         <ListRow
           icon="navigate-outline"
           title="My location"
-          subtitle="Follows you wherever you are"
+          subtitle="Events around where you are now"
           onPress={handleUseLocation}
           trailing={
             status === 'locating' ? (

@@ -48,7 +48,7 @@ export function EventDecisionButtons({event, isSmall, onDecided, style}) {
       <ReasonSheet
         isVisible={isRejecting}
         title="Reject this event?"
-        message="The organizer reads your reason, and can edit the event and submit it again."
+        message={`The organizer reads your reason, and can edit “${event.title}” and submit it again.`}
         confirmLabel="Reject event"
         isDestructive
         suggestions={REJECTION_SUGGESTIONS}

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {NotificationButton} from '../../components/NotificationButton';
 import {
   Avatar,
   EmptyState,
@@ -10,6 +11,7 @@ import {
 } from '../../components/ui';
 import {useAuth} from '../../context/AuthContext';
 import {useDashboard} from '../../hooks/useManagedEvents';
+import {useIsNarrowWindow} from '../../hooks/useWindowSize';
 import {spacing} from '../../theme';
 import {DashboardSkeleton} from './DashboardSkeleton';
 import {EventPerformanceTable} from './EventPerformanceTable';
@@ -21,6 +23,7 @@ const HEADER_OVERLAP = 40;
 
 export function DashboardScreen({navigation}) {
   const {user} = useAuth();
+  const isNarrow = useIsNarrowWindow();
   const query = useDashboard();
   const startsWithCard = query.data
     ? query.data.events.length > 0
@@ -29,8 +32,10 @@ export function DashboardScreen({navigation}) {
   return (
     <Screen>
       <Header overlap={startsWithCard ? HEADER_OVERLAP : 0}>
-        <Row>
-          <Avatar name={user.displayName} photoUrl={user.photoUrl} />
+        <Row gap={spacing.sm}>
+          {!isNarrow && (
+            <Avatar name={user.displayName} photoUrl={user.photoUrl} />
+          )}
           <View style={styles.identity}>
             <Text variant="caption" color="headerTextSecondary">
               Organizer
@@ -43,6 +48,7 @@ export function DashboardScreen({navigation}) {
               {user.displayName}
             </Text>
           </View>
+          <NotificationButton />
           <NewEventButton />
         </Row>
       </Header>

@@ -1,7 +1,10 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {Fragment, useState} from 'react';
 import {Header, IconButton, QueryScrollView, Screen} from '../../components/ui';
-import {useManagedEvent} from '../../hooks/useManagedEvents';
+import {
+  ATTENDANCE_POLL_INTERVAL_MS,
+  useManagedEvent,
+} from '../../hooks/useManagedEvents';
 import {MANAGED_EVENTS_KEY} from '../../services/queryKeys';
 import {ManagedDrawCard} from '../draws/ManagedDrawCard';
 import {EventActionTiles} from './EventActionTiles';
@@ -15,7 +18,9 @@ import {UnsavedChangesNotice} from './UnsavedChangesNotice';
 
 export function EventManageScreen({navigation, route}) {
   const queryClient = useQueryClient();
-  const query = useManagedEvent(route.params.eventId);
+  const query = useManagedEvent(route.params.eventId, {
+    refetchInterval: ATTENDANCE_POLL_INTERVAL_MS,
+  });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const hasMenu = Boolean(query.data?.publishedAt);
 

@@ -39,6 +39,7 @@ export function EventTransitionButtons({event}) {
       title: 'Cancel this event?',
       message: describeCancellation(event),
       confirmLabel: 'Yes, cancel it',
+      cancelLabel: 'Keep the event',
       isDestructive: true,
       mutation: useCancelEvent(event.id),
     },
@@ -90,6 +91,7 @@ export function EventTransitionButtons({event}) {
         title={confirmation?.title}
         message={confirmation?.message}
         confirmLabel={confirmation?.confirmLabel}
+        cancelLabel={confirmation?.cancelLabel}
         isDestructive={confirmation?.isDestructive}
         isPending={confirmation?.mutation.isPending}
         onConfirm={confirmAction}
