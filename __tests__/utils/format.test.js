@@ -27,6 +27,7 @@ test.each([
 test.each([
   [0.94, '0.9 km'],
   [24.4, '24 km'],
+  [6648.2, '6,648 km'],
 ])('formats the distance %d as %s', (distanceKm, expected) => {
   expect(formatDistance(distanceKm)).toBe(expected);
 });

@@ -31,7 +31,11 @@ export function formatOrdinal(number) {
 
 /** "0.9 km", "24 km". */
 export function formatDistance(distanceKm) {
-  return `${distanceKm.toFixed(distanceKm < 10 ? 1 : 0)} km`;
+  const distance =
+    distanceKm < 10
+      ? distanceKm.toFixed(1)
+      : formatNumber(Math.round(distanceKm));
+  return `${distance} km`;
 }
 
 /** Join the non-empty parts of a detail line with a middle dot. */

@@ -108,3 +108,13 @@ test.each([
 
   expect(await screen.findByText(label)).toBeVisible();
 });
+
+test('the empty state says that categories narrow it', async () => {
+  renderScreen('Discover', {
+    preferences: {filters: {...DEFAULT_FILTERS, categoryIds: ['food']}},
+  });
+
+  expect(
+    await screen.findByText('Nothing new in these categories within 25 km.'),
+  ).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {createErrorResponse} from '../../../dev/server/createInMemoryServer';
-import {enterDraw, loadReceipt} from '../../../src/services/drawReceipts';
+import {loadReceipt} from '../../../src/services/drawReceipts';
 import {findButton, pressControl} from '../../support/controls';
 import {buildDraw} from '../../support/drawFixtures';
 import {emitStreamEvent} from '../../support/eventStreams';

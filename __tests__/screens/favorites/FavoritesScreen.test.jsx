@@ -32,6 +32,7 @@ test.each([
   ['Waitlist · 2nd', {waitlistPosition: 2}],
   ['Cancelled', {status: 'cancelled', isJoined: true}],
   ['Ended', PAST_TIMES],
+  ['Prize draw', {hasOpenDraw: true}],
   ['Changes in review', {status: 'submitted', hasChangesInReview: true}],
 ])('labels a row "%s"', async (label, overrides) => {
   renderSaved([buildEvent({title: 'Jazz', ...overrides})]);

@@ -20,9 +20,13 @@ function listBadges(event, now) {
     getAvailabilityBadge(event, now),
     event.hasChangesInReview && {label: 'Changes in review', tone: 'accent'},
   ].filter(Boolean);
-  return badges.length === 0 && joinCountText
-    ? [{label: joinCountText}]
-    : badges;
+  if (badges.length === 0 && joinCountText) {
+    badges.push({label: joinCountText});
+  }
+  if (event.hasOpenDraw) {
+    badges.push({label: 'Prize draw', tone: 'accent'});
+  }
+  return badges;
 }
 
 /** An event in a list. A press calls `onOpen`, then opens Event detail. */

@@ -8,7 +8,13 @@ import {getDateOption, hasNarrowingFilters} from '../../utils/filters';
 
 function describeEmptyFeed({filters, widerRadiusKm, isCaughtUp}) {
   const {phrase} = getDateOption(filters.date);
-  const scope = `within ${filters.radiusKm} km ${phrase}`.trim();
+  const scope = [
+    filters.categoryIds.length > 0 && 'in these categories',
+    `within ${filters.radiusKm} km`,
+    phrase,
+  ]
+    .filter(Boolean)
+    .join(' ');
   if (isCaughtUp) {
     return {
       illustration: 'partyPopper',

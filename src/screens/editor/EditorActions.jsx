@@ -7,7 +7,7 @@ import {requiresReview} from '../../utils/eventForm';
 const DRAFT_STATUSES = ['draft', 'rejected'];
 
 const REVIEW_WARNING =
-  'A new title, time or venue needs approval. Until then the event leaves Discover and takes no new joins. People who joined keep their seats.';
+  'A new title, time or venue needs approval. Until then the event leaves Discover and takes no new joins. People who joined keep their spots.';
 const DRAW_WARNING =
   'If the prize draw closes before approval, it’s cancelled and refunded.';
 
@@ -105,5 +105,5 @@ export function EditorActions({draft, event, saving, onCheckForm}) {
 }
 
 const styles = StyleSheet.create({
-  button: {flex: 1, paddingHorizontal: 0},
+  button: {flex: 1, alignSelf: 'stretch', paddingHorizontal: 0},
 });

@@ -19,32 +19,32 @@ import {JoinsChart} from './JoinsChart';
 import {NewEventButton} from './NewEventButton';
 import {TotalsCard} from './TotalsCard';
 
-const HEADER_OVERLAP = 40;
-
 export function DashboardScreen({navigation}) {
   const {user} = useAuth();
   const isNarrow = useIsNarrowWindow();
   const query = useDashboard();
-  const startsWithCard = query.data
-    ? query.data.events.length > 0
-    : query.isFetching;
 
   return (
     <Screen>
-      <Header overlap={startsWithCard ? HEADER_OVERLAP : 0}>
+      <Header>
         <Row gap={spacing.sm}>
           {!isNarrow && (
             <Avatar name={user.displayName} photoUrl={user.photoUrl} />
           )}
           <View style={styles.identity}>
-            <Text variant="caption" color="headerTextSecondary">
+            <Text
+              variant="caption"
+              color="headerTextSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}>
               Organizer
             </Text>
             <Text
               role="heading"
               variant="heading"
               color="headerText"
-              numberOfLines={1}>
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}>
               {user.displayName}
             </Text>
           </View>
@@ -52,10 +52,7 @@ export function DashboardScreen({navigation}) {
           <NewEventButton />
         </Row>
       </Header>
-      <QueryScrollView
-        query={query}
-        skeleton={<DashboardSkeleton />}
-        contentStyle={styles.content}>
+      <QueryScrollView query={query} skeleton={<DashboardSkeleton />}>
         {({totals, dailyJoins, joinChangePercent, events}) =>
           events.length > 0 ? (
             <>
@@ -82,5 +79,4 @@ export function DashboardScreen({navigation}) {
 
 const styles = StyleSheet.create({
   identity: {flex: 1},
-  content: {paddingTop: spacing.xs},
 });

@@ -68,10 +68,16 @@ export function EventPerformanceTable({events, query}) {
                 />
               )}
               <View style={styles.event}>
-                <Text variant="captionStrong" numberOfLines={2}>
+                <Text
+                  variant="captionStrong"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}>
                   {event.title}
                 </Text>
-                <Text variant="caption" color="textSecondary">
+                <Text
+                  variant="caption"
+                  color="textSecondary"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}>
                   {formatWallClock(event.startAt, 'MMM d')}
                 </Text>
               </View>

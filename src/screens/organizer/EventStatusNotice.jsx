@@ -1,7 +1,7 @@
 import {Notice} from '../../components/ui';
 
 const CHANGES_HIDDEN =
-  'It’s off Discover and takes no new joins. People who joined keep their seats and see the last approved details.';
+  'It’s off Discover and takes no new joins. People who joined keep their spots and see the last approved details.';
 
 function getNotice({group, publishedAt, rejectReason}) {
   if (group === 'submitted') {

@@ -30,7 +30,7 @@ export function ParticipantsCard({event}) {
       </Row>
       {capacity !== null && (
         <ProgressBar
-          label="Seats taken"
+          label="Spots taken"
           progress={joinCount / capacity}
           color="primary"
         />

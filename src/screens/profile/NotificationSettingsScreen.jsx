@@ -26,7 +26,7 @@ const PREFERENCE_ROWS = {
   reminders: {
     icon: 'alarm-outline',
     title: 'Reminders',
-    subtitle: 'A day and 2 hours before an event you joined.',
+    subtitle: 'The day before an event you joined, and 2 hours before.',
   },
 };
 
