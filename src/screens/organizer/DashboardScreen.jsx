@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {NotificationButton} from '../../components/NotificationButton';
 import {
-  Avatar,
   EmptyState,
   Header,
   QueryScrollView,
@@ -11,7 +10,6 @@ import {
 } from '../../components/ui';
 import {useAuth} from '../../context/AuthContext';
 import {useDashboard} from '../../hooks/useManagedEvents';
-import {useIsNarrowWindow} from '../../hooks/useWindowSize';
 import {spacing} from '../../theme';
 import {DashboardSkeleton} from './DashboardSkeleton';
 import {EventPerformanceTable} from './EventPerformanceTable';
@@ -21,16 +19,13 @@ import {TotalsCard} from './TotalsCard';
 
 export function DashboardScreen({navigation}) {
   const {user} = useAuth();
-  const isNarrow = useIsNarrowWindow();
+
   const query = useDashboard();
 
   return (
     <Screen>
       <Header>
         <Row gap={spacing.sm}>
-          {!isNarrow && (
-            <Avatar name={user.displayName} photoUrl={user.photoUrl} />
-          )}
           <View style={styles.identity}>
             <Text
               variant="caption"
@@ -78,5 +73,5 @@ export function DashboardScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  identity: {flex: 1},
+  identity: {flex: 1, paddingLeft: spacing.xs},
 });
