@@ -8,9 +8,11 @@ from dev.seed.catalog import EventSpec, OrganizerSpec
 from dev.seed.context import SeedContext
 from hereabouts.draws.models import Draw, DrawStatus
 from hereabouts.events.models import Event, EventStatus
+from hereabouts.events.public_values import get_public_values
 from hereabouts.notifications.models import Notification, PushStatus
 from hereabouts.notifications.models import NotificationTarget as Target
 from hereabouts.notifications.models import NotificationType as Type
+from hereabouts.publishing.notices import format_start_and_venue
 
 UNREAD_PERIOD = timedelta(days=1)
 
@@ -43,7 +45,7 @@ def add_event_notices(
 ) -> None:
     organizer_notice = Notice(event.organizer_id, Type.EVENT_STATUS, Target.EVENT_MANAGE, event.id)
     if event.status == EventStatus.REJECTED:
-        title = f"{event.title} needs changes"
+        title = f"Needs changes: {event.title}"
         add_notice(context, organizer_notice, title, event.reject_reason, event.submitted_at)
     elif event.is_listed:
         title = "Your event is published"
@@ -57,8 +59,8 @@ def add_event_notices(
     if "joined" not in spec.participant:
         return
     if event.status == EventStatus.CANCELLED:
-        body = f"{event.title} will not take place."
-        add_notice(context, notice, "Event cancelled", body, event.cancelled_at)
+        body = format_start_and_venue(get_public_values(event))
+        add_notice(context, notice, f"Cancelled: {event.title}", body, event.cancelled_at)
     for text in spec.announcements:
         notice = notice._replace(type=Type.ANNOUNCEMENT)
         add_notice(context, notice, event.title, text, context.now - timedelta(hours=3))
@@ -67,7 +69,8 @@ def add_event_notices(
 def add_draw_notice(context: SeedContext, draw: Draw) -> None:
     """Tell the participant the result of a resolved `draw` that they entered."""
     if draw.status == DrawStatus.CANCELLED:
-        title, body = "Draw cancelled", f"Your coins for “{draw.prize}” are back in your balance."
+        title = "Your coins are back"
+        body = f"The draw for “{draw.prize}” is off because the event was cancelled."
     elif draw.winner_user_id == context.participant.id:
         title, body = "You won!", f"“{draw.prize}” is yours. Open it to see your code."
     else:

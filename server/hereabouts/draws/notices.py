@@ -57,7 +57,7 @@ async def notify_result(session: AsyncSession, draw: Draw, event: Event, winner:
 
 
 async def notify_cancellation(session: AsyncSession, draw: Draw, reason: DrawCancelReason) -> None:
-    body = f"The draw for “{draw.prize}” was cancelled because {CANCEL_EXPLANATIONS[reason]}."
+    body = f"The draw for “{draw.prize}” is off because {CANCEL_EXPLANATIONS[reason]}."
     await create_notifications(
         session, select_entrant_ids(draw), build_content(draw, "Your coins are back", body)
     )

@@ -27,7 +27,7 @@ def format_start_and_venue(values: ReviewedValues) -> str:
 def format_schedule_and_venue(values: ReviewedValues) -> str:
     start = format_venue_time(values.start_at, values.time_zone)
     end = format_venue_time(values.end_at, values.time_zone)
-    return f"{start} to {end} · {values.venue_name}"
+    return f"Now starts {start} and ends {end} · {values.venue_name}"
 
 
 async def notify_organizer(session: AsyncSession, event: Event, title: str, body: str) -> None:

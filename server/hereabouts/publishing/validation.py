@@ -8,6 +8,7 @@ from hereabouts.core.errors import InvalidFieldsError
 from hereabouts.core.time import get_current_time
 from hereabouts.draws.service import get_open_draw_close_time
 from hereabouts.events.models import Event
+from hereabouts.publishing.notices import format_venue_time
 
 MIN_TITLE_LENGTH = 3
 MAX_DURATION = timedelta(days=31)
@@ -80,5 +81,6 @@ async def check_seats_and_draw(session: AsyncSession, event: Event, join_count: 
         errors["capacity"] = f"{join_count} people have joined, so enter {join_count} or more."
     draw_close_time = await get_open_draw_close_time(session, event.id)
     if draw_close_time and (event.end_at is None or event.end_at < draw_close_time):
-        errors["endAt"] = "The event can't end before its prize draw closes."
+        close_text = format_venue_time(draw_close_time, event.time_zone)
+        errors["endAt"] = f"Its prize draw closes {close_text}. End the event then or later."
     raise_field_errors(errors)
