@@ -3,12 +3,14 @@ import {Icon, Text, Touchable} from '../components/ui';
 import {usePlatform} from '../context/PlatformContext';
 import {useTheme} from '../context/ThemeContext';
 import {useBarOffset} from '../hooks/useBottomInset';
+import {useIsNarrowWindow} from '../hooks/useWindowSize';
 import {radii, shadows, sizes, spacing} from '../theme';
 
 export function TabBar({state, descriptors, navigation}) {
   const {Gradient} = usePlatform();
   const {colors} = useTheme();
   const barOffset = useBarOffset();
+  const margin = useIsNarrowWindow() ? spacing.xs : spacing.lg;
 
   function handlePress(route) {
     navigation.emit({
@@ -30,7 +32,12 @@ export function TabBar({state, descriptors, navigation}) {
         role="tablist"
         style={[
           styles.bar,
-          {bottom: barOffset, backgroundColor: colors.surface},
+          {
+            bottom: barOffset,
+            left: margin,
+            right: margin,
+            backgroundColor: colors.surface,
+          },
         ]}>
         {state.routes.map((route, index) => {
           const {title = route.name, icon} = descriptors[route.key].options;
@@ -77,8 +84,6 @@ const styles = StyleSheet.create({
   },
   bar: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     height: sizes.tabBar,
     flexDirection: 'row',
     padding: 5,

@@ -18,6 +18,7 @@ export function Header({
   onClose,
   actions,
   overlap = 0,
+  style,
   children,
 }) {
   const {colors} = useTheme();
@@ -34,6 +35,7 @@ export function Header({
           paddingBottom: spacing.lg + overlap,
           marginBottom: -overlap,
         },
+        style,
       ]}>
       <HeaderPattern />
       {hasTopRow && (

@@ -39,6 +39,7 @@ export function ListRow({
       <View style={styles.texts}>
         <Text
           variant="bodyStrong"
+          numberOfLines={3}
           color={isDestructive ? 'dangerText' : 'text'}>
           {title}
         </Text>

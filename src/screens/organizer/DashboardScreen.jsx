@@ -9,8 +9,9 @@ import {
   Text,
 } from '../../components/ui';
 import {useAuth} from '../../context/AuthContext';
+import {useTheme} from '../../context/ThemeContext';
 import {useDashboard} from '../../hooks/useManagedEvents';
-import {spacing} from '../../theme';
+import {radii, spacing} from '../../theme';
 import {DashboardSkeleton} from './DashboardSkeleton';
 import {EventPerformanceTable} from './EventPerformanceTable';
 import {JoinsChart} from './JoinsChart';
@@ -19,12 +20,12 @@ import {TotalsCard} from './TotalsCard';
 
 export function DashboardScreen({navigation}) {
   const {user} = useAuth();
-
+  const {colors} = useTheme();
   const query = useDashboard();
 
   return (
     <Screen>
-      <Header>
+      <Header style={styles.header}>
         <Row gap={spacing.sm}>
           <View style={styles.identity}>
             <Text
@@ -47,10 +48,16 @@ export function DashboardScreen({navigation}) {
           <NewEventButton />
         </Row>
       </Header>
-      <QueryScrollView query={query} skeleton={<DashboardSkeleton />}>
+      <QueryScrollView
+        query={query}
+        skeleton={<DashboardSkeleton />}
+        contentStyle={styles.content}>
         {({totals, dailyJoins, joinChangePercent, events}) =>
           events.length > 0 ? (
             <>
+              <View
+                style={[styles.backdrop, {backgroundColor: colors.header}]}
+              />
               <TotalsCard totals={totals} />
               <JoinsChart days={dailyJoins} changePercent={joinChangePercent} />
               <EventPerformanceTable events={events} query={query} />
@@ -72,6 +79,20 @@ export function DashboardScreen({navigation}) {
   );
 }
 
+// The body starts under the header's corners, where `backdrop` continues the
+// header behind the first card and scrolls away with it.
 const styles = StyleSheet.create({
+  header: {zIndex: 1, marginBottom: -radii.sheet},
+  content: {paddingTop: radii.sheet},
+  backdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: -1,
+    height: radii.sheet + 40,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+  },
   identity: {flex: 1, paddingLeft: spacing.xs},
 });
