@@ -10,9 +10,9 @@ import {DraftSync} from '../screens/editor/DraftSync';
 import {NotificationListener} from '../screens/notifications/NotificationListener';
 import {navigationRef} from './navigationRef';
 import {RootStack} from './RootStack';
-import {useDeepLinks} from './useDeepLinks';
+import {useOpenLinkedRoute} from './useDeepLinks';
 
-export function AppNavigation({initialState}) {
+export function AppNavigation({initialState, linkedRoute}) {
   const {colors, isDark} = useTheme();
   const isSignedIn = useAuth().user !== null;
   const [isGuest] = usePreference('isGuest', false);
@@ -21,7 +21,7 @@ export function AppNavigation({initialState}) {
   const hasEntered = isSignedIn || isGuest;
 
   useAppOpenReport();
-  useDeepLinks({isNavigatorReady, hasEntered});
+  useOpenLinkedRoute({linkedRoute, isNavigatorReady, hasEntered});
   useResumeAfterSignIn(needsOnboarding);
 
   const navigationTheme = useMemo(

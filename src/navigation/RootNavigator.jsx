@@ -7,11 +7,14 @@ import {useAuth} from '../context/AuthContext';
 import {usePlatform} from '../context/PlatformContext';
 import {AccountLoadingScreen} from '../screens/auth/AccountLoadingScreen';
 import {AppNavigation} from './AppNavigation';
+import {useLinkedRoute} from './useDeepLinks';
 
 export function RootNavigator({initialState}) {
   const platform = usePlatform();
   const queryClient = useQueryClient();
   const {user, hasSession} = useAuth();
+  // Outside the boundary, so that recovery does not reopen the launch link.
+  const linkedRoute = useLinkedRoute();
 
   useEffect(() => {
     platform.hideSplashScreen();
@@ -24,7 +27,7 @@ export function RootNavigator({initialState}) {
       {hasSession && !user ? (
         <AccountLoadingScreen />
       ) : (
-        <AppNavigation initialState={initialState} />
+        <AppNavigation initialState={initialState} linkedRoute={linkedRoute} />
       )}
       <ToastHost />
     </ErrorBoundary>

@@ -5,9 +5,8 @@ import {usePreference} from '../context/PreferencesContext';
 import {parseDeepLink} from './deepLinks';
 import {navigationRef} from './navigationRef';
 
-/** Open linked screens. Someone who has not signed in enters as a guest. */
-export function useDeepLinks({isNavigatorReady, hasEntered}) {
-  const [, setIsGuest] = usePreference('isGuest', false);
+/** Return `[route, setRoute]` for the latest link that has not been opened. */
+export function useLinkedRoute() {
   const [route, setRoute] = useState(null);
 
   useEffect(() => {
@@ -17,6 +16,18 @@ export function useDeepLinks({isNavigatorReady, hasEntered}) {
     );
     return () => subscription.remove();
   }, []);
+
+  return [route, setRoute];
+}
+
+/** Open the linked route. Someone who has not signed in enters as a guest. */
+export function useOpenLinkedRoute({
+  linkedRoute,
+  isNavigatorReady,
+  hasEntered,
+}) {
+  const [, setIsGuest] = usePreference('isGuest', false);
+  const [route, setRoute] = linkedRoute;
 
   useEffect(() => {
     if (!route || !isNavigatorReady) {
@@ -28,5 +39,5 @@ export function useDeepLinks({isNavigatorReady, hasEntered}) {
     } else {
       setIsGuest(true);
     }
-  }, [route, isNavigatorReady, hasEntered, setIsGuest]);
+  }, [route, setRoute, isNavigatorReady, hasEntered, setIsGuest]);
 }

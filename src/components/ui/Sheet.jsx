@@ -1,5 +1,6 @@
 import {Portal} from '@gorhom/portal';
-import {useEffect, useId, useState} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useEffect, useId, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {SHEET_ANIMATION_MS, SheetPanel} from './SheetPanel';
@@ -10,13 +11,20 @@ import {SHEET_ANIMATION_MS, SheetPanel} from './SheetPanel';
  * state belongs in a component inside the sheet.
  *
  * @param {{isVisible: boolean, onClose: () => void, title?: string,
- *   headerAction?: object,  children: object}} props
+ *   headerAction?: object, children: object}} props
  */
 export function Sheet({isVisible, onClose, ...content}) {
   const [isMounted, setIsMounted] = useState(false);
   // The portal host lists its nodes without keys, which would mix up two sheets.
   const key = useId();
+  const navigation = useContext(NavigationContext);
   useAndroidBack(isVisible, onClose);
+
+  // A link or a notification can open another screen under the sheet.
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', onClose) : undefined),
+    [isVisible, navigation, onClose],
+  );
 
   useEffect(() => {
     if (isVisible) {
