@@ -82,3 +82,12 @@ test('reloads the totals when its tab is opened again', async () => {
 
   expect(await screen.findByLabelText('Joins: 3')).toBeOnTheScreen();
 });
+
+test('marks a cancelled event in the table', async () => {
+  renderDashboard({
+    dailyJoins: DAILY_JOINS,
+    events: {items: [{isCancelled: true}]},
+  });
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});

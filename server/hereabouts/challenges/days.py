@@ -3,7 +3,7 @@
 from dataclasses import asdict
 from datetime import UTC, date, timedelta
 
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,11 +12,13 @@ from hereabouts.challenges.templates import get_templates
 from hereabouts.core.time import build_local_time, get_current_time, get_local_date
 from hereabouts.users.models import User
 
+SELECT_DAY = select(ChallengeDay).where(ChallengeDay.user_id == bindparam("user_id"))
+
 
 async def ensure_current_day(session: AsyncSession, user: User) -> ChallengeDay:
     """Return the user's current day, starting the next one if the stored day has ended."""
     now = get_current_time()
-    day = await session.get(ChallengeDay, user.id)
+    day = await session.scalar(SELECT_DAY, {"user_id": user.id})
     if day and now < day.ends_at:
         return day
 

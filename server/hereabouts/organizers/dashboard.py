@@ -49,7 +49,7 @@ SELECT_STATISTICS = (
 )
 PERFORMANCE_QUERY = PagedQuery(
     select(
-        *(Event.id, Event.title, Event.start_at, Event.time_zone),
+        *(Event.id, Event.title, Event.status, Event.start_at, Event.time_zone),
         *(Event.category_id, Event.image_keys[1].label("image_key")),
         *map(build_counter_column, COUNTERS),
         select(Draw.total_entries).where(Draw.event_id == Event.id).label("total_entries"),
@@ -73,6 +73,7 @@ async def list_event_performance(
             id=row.id,
             title=row.title,
             start_at=convert_to_zone(row.start_at, row.time_zone),
+            is_cancelled=row.status == EventStatus.CANCELLED,
             thumbnail_url=build_media_url(
                 get_cover_key(row.image_key, row.category_id), MediaSize.THUMBNAIL
             ),

@@ -27,6 +27,7 @@ class EventPerformance(Schema):
     id: UUID
     title: str
     start_at: datetime
+    is_cancelled: bool
     thumbnail_url: str
     view_count: int
     favorite_count: int

@@ -90,3 +90,11 @@ async def test_entries_are_null_without_a_draw(organizer, create_event, create_d
     rows = (await get_dashboard(organizer))["events"]["items"]
 
     assert [row["drawEntryCount"] for row in rows] == [12, None]
+
+
+async def test_table_marks_a_cancelled_event(organizer, create_event, get_dashboard):
+    await create_event(organizer, status="cancelled")
+
+    [row] = (await get_dashboard(organizer))["events"]["items"]
+
+    assert row["isCancelled"] is True

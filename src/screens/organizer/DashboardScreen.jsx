@@ -50,7 +50,11 @@ export function DashboardScreen({navigation}) {
       </Header>
       <QueryScrollView
         query={query}
-        skeleton={<DashboardSkeleton />}
+        skeleton={
+          <View style={styles.skeleton}>
+            <DashboardSkeleton />
+          </View>
+        }
         contentStyle={styles.content}>
         {({totals, dailyJoins, joinChangePercent, events}) =>
           events.length > 0 ? (
@@ -84,6 +88,7 @@ export function DashboardScreen({navigation}) {
 const styles = StyleSheet.create({
   header: {zIndex: 1, marginBottom: -radii.sheet},
   content: {paddingTop: radii.sheet},
+  skeleton: {marginTop: spacing.lg},
   backdrop: {
     position: 'absolute',
     top: 0,

@@ -78,7 +78,9 @@ export function EventPerformanceTable({events, query}) {
                   variant="caption"
                   color="textSecondary"
                   maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                  {formatWallClock(event.startAt, 'MMM d')}
+                  {event.isCancelled
+                    ? 'Cancelled'
+                    : formatWallClock(event.startAt, 'MMM d')}
                 </Text>
               </View>
               {COLUMNS.map(({field, width}) => (
