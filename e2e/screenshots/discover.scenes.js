@@ -112,7 +112,7 @@ defineScenes('discover', [
   {
     name: 'search-results',
     dataPath: FEED_PATH,
-    states: ['loaded', 'empty'],
+    states: ['loaded', 'dark', 'small', 'empty', 'error'],
     async open({app, page}) {
       await app.navigate('Search');
       const response = page.waitForResponse(/q=mark/);
