@@ -3,6 +3,7 @@ import {dehydrate, QueryClient} from '@tanstack/react-query';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {
   createErrorResponse,
+  NETWORK_ERROR,
   PENDING_RESPONSE,
 } from '../../dev/server/createInMemoryServer';
 import {loadDrafts, storeDraft} from '../../src/services/draftStore';
@@ -157,4 +158,22 @@ test('a guest who signs up to join is asked to allow notifications', async () =>
   await pressControl('Continue with Google');
 
   await waitFor(() => expect(requestPermission).toHaveBeenCalledTimes(1));
+});
+
+test('opens offline from the stored account when the cache is empty', async () => {
+  renderScreen('Profile', {
+    preferences: {account: buildUser({displayName: 'Zoë'})},
+    responses: {getCurrentUser: NETWORK_ERROR, getHealth: NETWORK_ERROR},
+  });
+
+  expect(await screen.findByText('Zoë')).toBeOnTheScreen();
+});
+
+test('stores the account once it has loaded', async () => {
+  const {user} = renderScreen('Profile');
+
+  await screen.findByText(user.displayName);
+
+  const {account} = JSON.parse(await AsyncStorage.getItem('preferences'));
+  expect(account.id).toBe(user.id);
 });

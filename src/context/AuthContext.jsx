@@ -33,6 +33,9 @@ export function AuthProvider({children}) {
   const isRestoringCache = useIsRestoring();
   const clearAccountPreferences = useClearAccountPreferences();
   const [, setNeedsOnboarding] = usePreference('needsOnboarding', false);
+  // The query cache is written late and expires. Without the account, an
+  // offline start could open nothing, not even the user's drafts.
+  const [storedUser, setStoredUser] = usePreference('account', null);
   // Null until the cache has been restored and the keychain has been read.
   const [hasSession, setHasSession] = useState(null);
 
@@ -81,6 +84,9 @@ export function AuthProvider({children}) {
   }, [clearSession]);
 
   const restoreSession = useEffectEvent(tokens => {
+    if (storedUser && !queryClient.getQueryData(CURRENT_USER_KEY)) {
+      queryClient.setQueryData(CURRENT_USER_KEY, storedUser, {updatedAt: 0});
+    }
     // A background fetch can clear the tokens while the app is not mounted.
     if (!tokens && queryClient.getQueryData(CURRENT_USER_KEY)) {
       clearSession();
@@ -105,6 +111,12 @@ export function AuthProvider({children}) {
   );
 
   const user = (hasSession && cachedUser) || null;
+  useEffect(() => {
+    if (user) {
+      setStoredUser(user);
+    }
+  }, [user, setStoredUser]);
+
   const value = useMemo(
     () => ({user, hasSession, signIn, signOut, clearSession}),
     [user, hasSession, signIn, signOut, clearSession],

@@ -1,8 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import {hashKey} from '@tanstack/react-query';
 import {CACHE_MAX_AGE_MS} from './queryClient';
-import {CURRENT_USER_KEY} from './queryKeys';
 
 // Increment when a response shape changes; an older cache is then refetched.
 const CACHE_FORMAT_VERSION = '1';
@@ -10,11 +8,6 @@ const CACHE_FORMAT_VERSION = '1';
 // Android cannot read back a stored value over 2 MB, so the cache is bounded.
 const MAX_QUERY_COUNT = 80;
 const MAX_PAGE_COUNT = 3;
-
-function getRetentionPriority(query) {
-  const isCurrentUser = query.queryHash === hashKey(CURRENT_USER_KEY);
-  return isCurrentUser ? Infinity : query.state.dataUpdatedAt;
-}
 
 function truncatePages(query) {
   const {pages, pageParams} = query.state.data ?? {};
@@ -35,7 +28,7 @@ function removeError(query) {
 
 export function serializeCache(persistedClient) {
   const queries = [...persistedClient.clientState.queries]
-    .sort((a, b) => getRetentionPriority(b) - getRetentionPriority(a))
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .slice(0, MAX_QUERY_COUNT)
     .map(truncatePages)
     .map(removeError);
